@@ -1,0 +1,23 @@
+// Packages that publish ES modules or untranspiled React Native source.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'd3-',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/mobile', '<rootDir>/test/screens'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/mobile/app/__tests__/support/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  })),
+};
