@@ -1,0 +1,55 @@
+import { CATALOGUE_PATH } from './paths';
+import type { BuildStep } from './runStep';
+
+const SHARED_SOURCES = ['model/assets/paths.ts', 'model/assets/tables.ts'];
+
+/** The steps in dependency order. Each is imported only when it runs, so a run with no work loads no library. */
+export const BUILD_STEPS: readonly BuildStep[] = [
+  {
+    name: 'catalogue',
+    inputPaths: [
+      ...SHARED_SOURCES,
+      'model/assets/catalogue',
+      'mobile/app/domain/catalogue.ts',
+      'mobile/app/domain/species.ts',
+      'data/downloads.csv',
+      'data/families.csv',
+      'data/illustrations.csv',
+      'data/name-corrections.csv',
+      'data/national-lists.csv',
+      'data/other-sounds.csv',
+      'data/pinyin-readings.csv',
+      'node_modules/pinyin-pro/package.json',
+    ],
+    build: async () => (await import('./catalogue/buildCatalogue')).buildCatalogue(),
+  },
+  {
+    name: 'model',
+    inputPaths: [...SHARED_SOURCES, 'model/assets/buildModel.ts', 'data/downloads.csv'],
+    build: async () => (await import('./buildModel')).buildModel(),
+  },
+  {
+    name: 'fonts',
+    inputPaths: [
+      ...SHARED_SOURCES,
+      'model/assets/fonts',
+      'model/package.json',
+      CATALOGUE_PATH,
+      'mobile/app/locales/zh',
+      'mobile/app/locales/ja',
+    ],
+    build: async () => (await import('./fonts/buildFonts')).buildFonts(),
+  },
+  {
+    name: 'illustrations',
+    inputPaths: [
+      ...SHARED_SOURCES,
+      'model/assets/illustrations',
+      'data/downloads.csv',
+      'data/illustrations.csv',
+      'data/source-works.csv',
+      'node_modules/sharp/package.json',
+    ],
+    build: async () => (await import('./illustrations/buildIllustrations')).buildIllustrations(),
+  },
+];
