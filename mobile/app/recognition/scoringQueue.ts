@@ -1,0 +1,70 @@
+import { runExclusively, type Classifier } from 'app/recognition/classifier';
+import { ClassifierError } from 'app/recognition/errors';
+import type { AudioWindow } from 'app/recognition/recording';
+
+export interface ScoredWindow {
+  readonly startSec: number;
+  /** Valid during the `onScored` call only: an interpreter reuses its output buffer. */
+  readonly logits: Float32Array;
+  readonly spectrogramUri: string;
+}
+
+/** Scores windows in order. A window stays queued until it is scored, so a slow or failed model loses none. */
+export interface ScoringQueue {
+  enqueueWindow(window: AudioWindow): void;
+  /** Resolves when the queue is empty. Retries after an earlier failure; rejects with `ClassifierError`. */
+  drainWindows(): Promise<void>;
+  clearWindows(): void;
+}
+
+export function createScoringQueue(
+  loadClassifier: () => Promise<Classifier>,
+  onScored: (window: ScoredWindow) => void,
+): ScoringQueue {
+  let windows: AudioWindow[] = [];
+  let classifier: Classifier | null = null;
+  let failure: ClassifierError | null = null;
+  let lastRun = scoreWindows();
+
+  async function scoreFirstWindow(loadedClassifier: Classifier): Promise<void> {
+    const [window] = windows;
+    if (!window) return;
+    // Inference runs on another thread, so the spectrogram is drawn while it runs.
+    const inference = loadedClassifier.classifyWindow(window.copySamples());
+    const spectrogramUri = window.renderSpectrogram();
+    const logits = await inference;
+    if (windows.shift() === window) onScored({ startSec: window.startSec, logits, spectrogramUri });
+  }
+
+  async function scoreWindows(): Promise<void> {
+    if (failure) return;
+    try {
+      const loadedClassifier = (classifier ??= await loadClassifier());
+      while (windows.length > 0) {
+        await runExclusively(loadedClassifier, () => scoreFirstWindow(loadedClassifier));
+      }
+    } catch (error) {
+      classifier = null;
+      failure = new ClassifierError(error);
+    }
+  }
+
+  return {
+    enqueueWindow(window) {
+      windows.push(window);
+      lastRun = lastRun.then(scoreWindows);
+    },
+
+    async drainWindows() {
+      if (windows.length === 0) return;
+      failure = null;
+      lastRun = lastRun.then(scoreWindows);
+      await lastRun;
+      if (failure) throw failure;
+    },
+
+    clearWindows() {
+      windows = [];
+    },
+  };
+}

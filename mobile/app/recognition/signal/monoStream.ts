@@ -1,0 +1,60 @@
+import { getSampleCount, type PcmAudio } from 'app/recognition/pcmAudio';
+import { downmixChannels } from 'app/recognition/signal/downmix';
+import { createResampler } from 'app/recognition/signal/resampler';
+
+/** Input is regrouped into blocks of this duration, so the output does not depend on buffer sizes. */
+const BLOCK_DURATION_SEC = 0.05;
+
+/** Converts buffers of one sample rate and channel count to mono at the model's rate. */
+export interface MonoStream {
+  acceptsFormat(audio: PcmAudio): boolean;
+  appendAudio(audio: PcmAudio): void;
+  /** Ends the stream and emits its remaining samples. */
+  flushOutput(): void;
+  /** Returns false while every emitted input sample has had the same value. */
+  hasSignal(): boolean;
+}
+
+/** The array passed to `onSamples` is valid during that call only. */
+export function createMonoStream(format: PcmAudio, onSamples: (samples: Float32Array) => void): MonoStream {
+  const { sampleRate } = format;
+  const blockLength = Math.ceil(sampleRate * BLOCK_DURATION_SEC);
+  const block = format.channels.map(() => new Float32Array(blockLength));
+  const resampler = createResampler(Math.round(sampleRate));
+  let bufferedCount = 0;
+  let firstSample: number | undefined;
+  let hasSignal = false;
+
+  function emitBlock(): void {
+    const mono = downmixChannels(block.map((channel) => channel.subarray(0, bufferedCount)));
+    bufferedCount = 0;
+    firstSample ??= mono[0];
+    hasSignal ||= mono.some((sample) => sample !== firstSample);
+    onSamples(resampler.resampleBlock(mono));
+  }
+
+  return {
+    acceptsFormat: (audio) => audio.sampleRate === sampleRate && audio.channels.length === block.length,
+
+    appendAudio(audio) {
+      const sampleCount = getSampleCount(audio);
+      let startIndex = 0;
+      while (startIndex < sampleCount) {
+        const endIndex = Math.min(sampleCount, startIndex + blockLength - bufferedCount);
+        audio.channels.forEach((channel, channelIndex) => {
+          block[channelIndex].set(channel.subarray(startIndex, endIndex), bufferedCount);
+        });
+        bufferedCount += endIndex - startIndex;
+        startIndex = endIndex;
+        if (bufferedCount === blockLength) emitBlock();
+      }
+    },
+
+    flushOutput() {
+      emitBlock();
+      onSamples(resampler.flushOutput());
+    },
+
+    hasSignal: () => hasSignal,
+  };
+}

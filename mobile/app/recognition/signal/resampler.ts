@@ -1,0 +1,130 @@
+import { SAMPLE_RATE } from 'app/recognition/classifier';
+
+/** The model's spectrograms end at 15 kHz, so the filter's transition band can lie above that. */
+const MAX_PASSBAND_HZ = 15_000;
+/** End of the passband, as a fraction of an input rate that is too low for `MAX_PASSBAND_HZ`. */
+const MAX_PASSBAND_FRACTION = 0.42;
+const STOPBAND_ATTENUATION_DB = 80;
+/** Every standard rate needs at most this many phases. Other rates use the nearest earlier phase. */
+const MAX_PHASE_COUNT = 640;
+/** The convolution loop is unrolled by this factor, because Hermes interprets it. */
+const TAPS_PER_ITERATION = 4;
+
+/** Converts a stream to `SAMPLE_RATE` without delaying it. */
+export interface Resampler {
+  /** Returns the output samples that `input` completes. */
+  resampleBlock(input: Float32Array): Float32Array;
+  /** Ends the stream and returns its remaining output samples. */
+  flushOutput(): Float32Array;
+}
+
+/** Modified Bessel function of the first kind and order zero, from its power series. */
+function computeBesselI0(x: number): number {
+  let sum = 1;
+  for (let order = 1, term = 1; term > 1e-7 * sum; order++) {
+    term *= (x * x) / (4 * order * order);
+    sum += term;
+  }
+  return sum;
+}
+
+function computeGreatestCommonDivisor(left: number, right: number): number {
+  return right === 0 ? left : computeGreatestCommonDivisor(right, left % right);
+}
+
+/** Returns one Kaiser-windowed sinc kernel per fractional input position, sized by Kaiser's formulas. */
+function designKernels(inputRate: number): Float32Array[] {
+  const lowerRate = Math.min(inputRate, SAMPLE_RATE);
+  const passbandHz = Math.min(MAX_PASSBAND_HZ, MAX_PASSBAND_FRACTION * lowerRate);
+  const transitionRadians = (2 * Math.PI * (lowerRate - 2 * passbandHz)) / inputRate;
+  const minTapCount = (STOPBAND_ATTENUATION_DB - 8) / (2.285 * transitionRadians);
+  const tapCount = Math.ceil(minTapCount / TAPS_PER_ITERATION) * TAPS_PER_ITERATION;
+  const beta = 0.1102 * (STOPBAND_ATTENUATION_DB - 8.7);
+  const exactPhaseCount = SAMPLE_RATE / computeGreatestCommonDivisor(SAMPLE_RATE, inputRate);
+  const phaseCount = Math.min(exactPhaseCount, MAX_PHASE_COUNT);
+  const radius = tapCount / 2;
+
+  return Array.from({ length: phaseCount }, (_, phaseIndex) => {
+    const kernel = new Float32Array(tapCount);
+    let sum = 0;
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+      const distance = tapIndex - (radius - 1) - phaseIndex / phaseCount;
+      const angle = (Math.PI * distance * lowerRate) / inputRate;
+      const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
+      kernel[tapIndex] = sinc * computeBesselI0(beta * Math.sqrt(1 - (distance / radius) ** 2));
+      sum += kernel[tapIndex];
+    }
+    return kernel.map((tap) => tap / sum);
+  });
+}
+
+/** `inputRate` is a positive integer, in hertz. */
+export function createResampler(inputRate: number): Resampler {
+  if (inputRate === SAMPLE_RATE) {
+    return { resampleBlock: (input) => input, flushOutput: () => new Float32Array(0) };
+  }
+
+  const kernels = designKernels(inputRate);
+  const radius = kernels[0].length / 2;
+  let history = new Float32Array(radius - 1);
+  // Position of the next output's first tap in `history`, in 1 / SAMPLE_RATE of an input sample.
+  let nextPosition = 0;
+
+  function resampleBlock(block: Float32Array): Float32Array {
+    const input = new Float32Array(history.length + block.length);
+    input.set(history);
+    input.set(block, history.length);
+
+    const endPosition = (input.length - 2 * radius + 1) * SAMPLE_RATE;
+    const outputCount = Math.max(0, Math.ceil((endPosition - nextPosition) / inputRate));
+    const output = convolveKernels(input, kernels, nextPosition, inputRate, outputCount);
+
+    nextPosition += outputCount * inputRate;
+    history = input.subarray(Math.floor(nextPosition / SAMPLE_RATE));
+    nextPosition %= SAMPLE_RATE;
+    return output;
+  }
+
+  return { resampleBlock, flushOutput: () => resampleBlock(new Float32Array(radius)) };
+}
+
+function convolveKernels(
+  input: Float32Array,
+  kernels: readonly Float32Array[],
+  startPosition: number,
+  positionStep: number,
+  outputCount: number,
+): Float32Array {
+  const output = new Float32Array(outputCount);
+  const positionsPerSample = SAMPLE_RATE;
+  const phaseCount = kernels.length;
+  const tapCount = kernels[0].length;
+
+  for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
+    const position = startPosition + outputIndex * positionStep;
+    let inputIndex = (position / positionsPerSample) | 0;
+    const remainder = position - inputIndex * positionsPerSample;
+    const kernel = kernels[((remainder * phaseCount) / positionsPerSample) | 0];
+    let sum = 0;
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 4, inputIndex += 4) {
+      sum +=
+        kernel[tapIndex] * input[inputIndex] +
+        kernel[tapIndex + 1] * input[inputIndex + 1] +
+        kernel[tapIndex + 2] * input[inputIndex + 2] +
+        kernel[tapIndex + 3] * input[inputIndex + 3];
+    }
+    output[outputIndex] = sum;
+  }
+  return output;
+}
+
+/** Converts a whole clip from `inputRate` to `SAMPLE_RATE`. */
+export function resampleClip(samples: Float32Array, inputRate: number): Float32Array {
+  const resampler = createResampler(inputRate);
+  const head = resampler.resampleBlock(samples);
+  const tail = resampler.flushOutput();
+  const output = new Float32Array(head.length + tail.length);
+  output.set(head);
+  output.set(tail, head.length);
+  return output;
+}

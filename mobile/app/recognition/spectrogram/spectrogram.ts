@@ -1,0 +1,94 @@
+import { BIN_WIDTH_HZ, FRAMES_PER_WINDOW } from 'app/recognition/signal/spectrum';
+import { encodeBitmap, MAX_INTENSITY } from 'app/recognition/spectrogram/bitmap';
+
+export const BAND_COUNT = 80;
+
+const MIN_FREQUENCY_HZ = 140;
+const MAX_FREQUENCY_HZ = 11_000;
+/** The frequency axis is nearly linear below this frequency and nearly logarithmic above it. */
+const AXIS_CORNER_HZ = 3000;
+/** Keeps the logarithm of digital silence finite. */
+const MIN_POWER = 1e-20;
+/** A band's noise level is this quantile of every `NOISE_FRAME_STRIDE`-th frame. */
+const NOISE_QUANTILE = 0.35;
+const NOISE_FRAME_STRIDE = 5;
+/** Levels up to this far above a band's noise level stay pale. */
+const NOISE_MARGIN_DB = 4;
+/** Bounds on the range from pale to black: noise alone stays faint, and a loud call keeps a sharp outline. */
+const MIN_RANGE_DB = 22;
+const MAX_RANGE_DB = 42;
+
+/** First FFT bin of each band, followed by the end of the last band. */
+const BAND_EDGES = Array.from({ length: BAND_COUNT + 1 }, (_, edgeIndex) => {
+  const lowHz = MIN_FREQUENCY_HZ + AXIS_CORNER_HZ;
+  const highHz = MAX_FREQUENCY_HZ + AXIS_CORNER_HZ;
+  return Math.round((lowHz * (highHz / lowHz) ** (edgeIndex / BAND_COUNT) - AXIS_CORNER_HZ) / BIN_WIDTH_HZ);
+});
+
+/** Band levels of a whole recording, from which any 3 s can be drawn. */
+export interface Spectrogram {
+  appendFrame(powers: Float32Array): void;
+  getFrameCount(): number;
+  /** Returns the data URI of a bitmap `FRAMES_PER_WINDOW` wide. Frames not yet received are pale. */
+  renderWindow(startFrameIndex: number): string;
+}
+
+function estimateNoiseLevel(levels: Float32Array): number {
+  const subset = new Float32Array(Math.ceil(levels.length / NOISE_FRAME_STRIDE));
+  for (let index = 0, length = subset.length; index < length; index++) {
+    subset[index] = levels[index * NOISE_FRAME_STRIDE];
+  }
+  return subset.sort()[Math.floor(subset.length * NOISE_QUANTILE)];
+}
+
+function drawBand(levels: Float32Array, paleDb: number, rangeDb: number, intensities: Uint8Array): void {
+  const maxIntensity = MAX_INTENSITY;
+  const scale = maxIntensity / rangeDb;
+  for (let index = 0, length = levels.length; index < length; index++) {
+    if (levels[index] > paleDb) {
+      const intensity = (levels[index] - paleDb) * scale;
+      intensities[index] = intensity < maxIntensity ? intensity : maxIntensity;
+    }
+  }
+}
+
+export function createSpectrogram(maxFrameCount: number): Spectrogram {
+  const bandLevels = Array.from({ length: BAND_COUNT }, () => new Float32Array(maxFrameCount));
+  const peakLevels = new Float32Array(maxFrameCount);
+  let frameCount = 0;
+
+  return {
+    appendFrame(powers) {
+      let peakDb = -Infinity;
+      for (let bandIndex = 0; bandIndex < BAND_COUNT; bandIndex++) {
+        const startBin = BAND_EDGES[bandIndex];
+        const endBin = BAND_EDGES[bandIndex + 1];
+        let power = 0;
+        for (let binIndex = startBin; binIndex < endBin; binIndex++) power += powers[binIndex];
+        const levelDb = 10 * Math.log10(power / (endBin - startBin) + MIN_POWER);
+        bandLevels[bandIndex][frameCount] = levelDb;
+        if (levelDb > peakDb) peakDb = levelDb;
+      }
+      peakLevels[frameCount++] = peakDb;
+    },
+
+    getFrameCount: () => frameCount,
+
+    renderWindow(startFrameIndex) {
+      const endIndex = Math.min(frameCount, startFrameIndex + FRAMES_PER_WINDOW);
+      // A row that has just begun takes its contrast from the frames before it.
+      const contextIndex = Math.max(0, endIndex - FRAMES_PER_WINDOW);
+      const peakDb = Math.max(...peakLevels.subarray(contextIndex, endIndex));
+      const intensities = new Uint8Array(BAND_COUNT * FRAMES_PER_WINDOW);
+
+      bandLevels.forEach((levels, bandIndex) => {
+        const noiseDb = estimateNoiseLevel(levels.subarray(contextIndex, endIndex));
+        const paleDb = Math.max(noiseDb + NOISE_MARGIN_DB, peakDb - MAX_RANGE_DB);
+        const rangeDb = Math.max(peakDb - paleDb, MIN_RANGE_DB);
+        const pixelRow = intensities.subarray(bandIndex * FRAMES_PER_WINDOW);
+        drawBand(levels.subarray(startFrameIndex, endIndex), paleDb, rangeDb, pixelRow);
+      });
+      return encodeBitmap(intensities, FRAMES_PER_WINDOW);
+    },
+  };
+}
