@@ -1,0 +1,146 @@
+import type { CreateShareRequest, LikeState, OwnSharePage, ReportReason } from '@songbough/contract';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { SendAsMember } from 'app/community/communityApi';
+import { getErrorCode, isOutcomeUnknown } from 'app/community/communityError';
+import type { DraftStore } from 'app/community/draftStore';
+import type { MemberQueries } from 'app/community/memberQueries';
+import { removeCachedShares } from 'app/community/sharePages';
+
+/** Writes to the server. Each resolves only when the server is known to have applied it. */
+export interface MemberActions {
+  readonly submitShare: (request: CreateShareRequest) => Promise<void>;
+  readonly deleteShare: (shareId: string) => Promise<void>;
+  readonly setLiked: (shareId: string, liked: boolean) => Promise<LikeState>;
+  readonly reportShare: (shareId: string, reason: ReportReason) => Promise<void>;
+  readonly blockMember: (memberId: string) => Promise<void>;
+  readonly unblockMember: (memberId: string) => Promise<void>;
+}
+
+interface Dependencies {
+  readonly ownMemberId: string;
+  readonly send: SendAsMember;
+  readonly queryClient: QueryClient;
+  readonly queries: MemberQueries;
+  readonly drafts: DraftStore;
+}
+
+/** Awaits `write`. When it fails with an unknown outcome, it counts as applied if `isApplied` confirms it. */
+async function confirmWrite(write: Promise<void>, isApplied: () => Promise<boolean>): Promise<void> {
+  try {
+    await write;
+  } catch (error) {
+    const isConfirmed = isOutcomeUnknown(error) && (await isApplied().catch(() => false));
+    if (!isConfirmed) throw error;
+  }
+}
+
+export function createMemberActions({
+  ownMemberId,
+  send,
+  queryClient,
+  queries,
+  drafts,
+}: Dependencies): MemberActions {
+  /** Applies `update` after discarding in-flight responses, which predate the write and would undo it. */
+  async function updateCache(update: () => void): Promise<void> {
+    await queryClient.cancelQueries();
+    update();
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+
+  function resetPublicGarden(memberId: string): void {
+    void queryClient.resetQueries({ queryKey: queries.getPublicGardenQuery(memberId).queryKey });
+  }
+
+  async function isShareDeleted(shareId: string): Promise<boolean> {
+    let cursor: string | null = null;
+    do {
+      const page: OwnSharePage = await send((api, token) => api.getOwnSharePage(token, cursor));
+      if (page.shares.some((share) => share.id === shareId)) return false;
+      cursor = page.nextCursor;
+    } while (cursor !== null);
+    return true;
+  }
+
+  async function isBlocked(memberId: string): Promise<boolean> {
+    const { blocks } = await send((api, token) => api.getBlockList(token));
+    return blocks.some((block) => block.member.id === memberId);
+  }
+
+  /** Awaits `request`, and removes `shareId` from the feed when the server no longer has it. */
+  async function removeShareIfMissing<Result>(shareId: string, request: Promise<Result>): Promise<Result> {
+    try {
+      return await request;
+    } catch (error) {
+      if (getErrorCode(error) === 'not_found') {
+        await updateCache(() =>
+          removeCachedShares(queryClient, queries.feed, (share) => share.id === shareId),
+        );
+      }
+      throw error;
+    }
+  }
+
+  return {
+    submitShare: async (request) => {
+      const submittedDraft = drafts.getDraft();
+      await send((api, token) => api.createShare(token, request));
+      void queryClient.invalidateQueries({ queryKey: queries.ownShares.queryKey });
+      // The share exists now, so a failure to clear the draft must not be reported as a failed submission.
+      if (drafts.getDraft() === submittedDraft) await Promise.allSettled([drafts.clearDraft()]);
+    },
+
+    deleteShare: async (shareId) => {
+      await confirmWrite(
+        send((api, token) => api.deleteShare(token, shareId)),
+        () => isShareDeleted(shareId),
+      );
+      await updateCache(() => {
+        removeCachedShares(queryClient, queries.feed, (share) => share.id === shareId);
+        removeCachedShares(queryClient, queries.ownShares, (share) => share.id === shareId);
+        resetPublicGarden(ownMemberId);
+      });
+    },
+
+    setLiked: (shareId, liked) =>
+      removeShareIfMissing(
+        shareId,
+        send((api, token) => api.setLiked(token, shareId, liked)),
+      ),
+
+    reportShare: (shareId, reason) =>
+      removeShareIfMissing(
+        shareId,
+        send((api, token) => api.reportShare(token, shareId, reason)),
+      ),
+
+    blockMember: async (memberId) => {
+      await confirmWrite(
+        send((api, token) => api.blockMember(token, memberId)),
+        () => isBlocked(memberId),
+      );
+      await updateCache(() => {
+        removeCachedShares(queryClient, queries.feed, (share) => share.member.id === memberId);
+        resetPublicGarden(memberId);
+      });
+      void queryClient.prefetchQuery(queries.blockList);
+    },
+
+    unblockMember: async (memberId) => {
+      await confirmWrite(
+        send((api, token) => api.unblockMember(token, memberId)),
+        async () => !(await isBlocked(memberId)),
+      );
+      await updateCache(() => {
+        queryClient.setQueryData(
+          queries.blockList.queryKey,
+          (data) => data && { blocks: data.blocks.filter((block) => block.member.id !== memberId) },
+        );
+        resetPublicGarden(memberId);
+      });
+      // Restores the member's shares to the cached feed even when no screen is showing it.
+      void queryClient.prefetchInfiniteQuery(queries.feed);
+    },
+  };
+}

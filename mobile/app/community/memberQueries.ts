@@ -1,0 +1,79 @@
+import type { BlockList, FeedPage, Member, OwnSharePage, PublicGarden } from '@songbough/contract';
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  type DataTag,
+  type InfiniteData,
+  type QueryKey,
+  type UnusedSkipTokenInfiniteOptions,
+  type UnusedSkipTokenOptions,
+} from '@tanstack/react-query';
+
+import type { SendAsMember } from 'app/community/communityApi';
+
+type Cursor = string | null;
+
+export type SingleQuery<Data> = UnusedSkipTokenOptions<Data> & {
+  readonly queryKey: DataTag<QueryKey, Data, Error>;
+};
+
+export interface SharePage<Share> {
+  readonly shares: Share[];
+  readonly nextCursor: Cursor;
+}
+
+export type PagedQuery<Page> = UnusedSkipTokenInfiniteOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  Cursor
+> & {
+  readonly queryKey: DataTag<QueryKey, InfiniteData<Page>, Error>;
+};
+
+export interface MemberQueries {
+  readonly member: SingleQuery<Member>;
+  readonly feed: PagedQuery<FeedPage>;
+  readonly ownShares: PagedQuery<OwnSharePage>;
+  readonly blockList: SingleQuery<BlockList>;
+  readonly getPublicGardenQuery: (memberId: string) => SingleQuery<PublicGarden>;
+}
+
+/** Every query but the feed has a `staleTime` of 0, so that it is refetched each time its screen opens. */
+export function createMemberQueries(send: SendAsMember): MemberQueries {
+  return {
+    member: queryOptions({
+      queryKey: ['member'] as QueryKey,
+      queryFn: () => send((api, token) => api.getMember(token)),
+      staleTime: 0,
+    }),
+    feed: infiniteQueryOptions({
+      queryKey: ['feed'] as QueryKey,
+      queryFn: ({ pageParam }) => send((api, token) => api.getFeedPage(token, pageParam)),
+      initialPageParam: null as Cursor,
+      getNextPageParam: (page) => page.nextCursor,
+      meta: { isPersisted: true },
+    }),
+    ownShares: infiniteQueryOptions({
+      queryKey: ['ownShares'] as QueryKey,
+      queryFn: ({ pageParam }) => send((api, token) => api.getOwnSharePage(token, pageParam)),
+      initialPageParam: null as Cursor,
+      getNextPageParam: (page) => page.nextCursor,
+      staleTime: 0,
+      meta: { isPersisted: true },
+    }),
+    blockList: queryOptions({
+      queryKey: ['blockList'] as QueryKey,
+      queryFn: () => send((api, token) => api.getBlockList(token)),
+      staleTime: 0,
+      meta: { isPersisted: true },
+    }),
+    getPublicGardenQuery: (memberId) =>
+      queryOptions({
+        queryKey: ['publicGarden', memberId] as QueryKey,
+        queryFn: () => send((api, token) => api.getPublicGarden(token, memberId)),
+        staleTime: 0,
+      }),
+  };
+}
