@@ -19,3 +19,10 @@ export interface Card extends GardenPosition {
   readonly note: string;
   readonly updatedAt: string;
 }
+
+/** A card without its note. Summaries stay in memory; a note is read when it is shown. */
+export type CardSummary = Omit<Card, 'note' | 'updatedAt'>;
+
+export function summarizeCard({ note, updatedAt, ...summary }: Card): CardSummary {
+  return summary;
+}

@@ -1,0 +1,115 @@
+import { z } from 'zod';
+
+import type { Card } from 'app/domain/card';
+import { normalizeNote } from 'app/domain/note';
+
+export const BACKUP_FORMAT_VERSION = 1;
+
+export const MAX_BACKUP_SIZE_MB = 64;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_SIZE_MB * 1024 ** 2;
+
+export type BackupCard = Pick<
+  Card,
+  'speciesId' | 'firstConfirmedAt' | 'confirmCount' | 'note' | 'gardenPage' | 'slot'
+>;
+
+export interface Backup {
+  readonly formatVersion: number;
+  readonly exportedAt: string;
+  readonly cards: readonly BackupCard[];
+}
+
+export type BackupRefusal =
+  | { readonly kind: 'tooLarge' | 'unreadable' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' }
+  | { readonly kind: 'newerVersion'; readonly formatVersion: number }
+  /** `cardNumber` is one-based. */
+  | { readonly kind: 'invalidCard'; readonly cardNumber: number; readonly field: string };
+
+export class BackupRefusedError extends Error {
+  readonly refusal: BackupRefusal;
+
+  constructor(refusal: BackupRefusal, options?: ErrorOptions) {
+    super(`Backup file refused: ${JSON.stringify(refusal)}`, options);
+    this.name = 'BackupRefusedError';
+    this.refusal = refusal;
+  }
+}
+
+const versionSchema = z.object({ formatVersion: z.int().min(1) });
+
+const backupSchema = versionSchema.extend({
+  exportedAt: z.string(),
+  cards: z.array(
+    z.object({
+      speciesId: z.string().min(1),
+      firstConfirmedAt: z.iso.datetime({ offset: true }),
+      confirmCount: z.int32().min(1),
+      note: z.string().transform(normalizeNote),
+      // A position outside the garden is not an error: the merge assigns a free one.
+      gardenPage: z.number(),
+      slot: z.number(),
+    }),
+  ),
+});
+
+export function serializeBackup(cards: readonly BackupCard[], exportedAt: string): string {
+  const backup: Backup = {
+    formatVersion: BACKUP_FORMAT_VERSION,
+    exportedAt,
+    cards: cards.map(({ speciesId, firstConfirmedAt, confirmCount, note, gardenPage, slot }) => ({
+      speciesId,
+      firstConfirmedAt,
+      confirmCount,
+      note,
+      gardenPage,
+      slot,
+    })),
+  };
+  return `${JSON.stringify(backup, null, 2)}\n`;
+}
+
+export function getBackupFileName(exportedAt: string): string {
+  return `songbough-backup-${exportedAt.slice(0, 10)}.json`;
+}
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    // Drops a byte-order mark. `fatal` keeps a GBK or Shift_JIS file from being imported with garbled notes.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new BackupRefusedError({ kind: 'notUtf8' }, { cause });
+  }
+}
+
+function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new BackupRefusedError({ kind: 'empty' });
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    const kind = text.trimStart().startsWith('{') ? 'malformedJson' : 'notBackup';
+    throw new BackupRefusedError({ kind }, { cause });
+  }
+}
+
+/** Validates a whole backup file. Throws `BackupRefusedError` with the first problem. */
+export function parseBackup(bytes: Uint8Array): Backup {
+  if (bytes.byteLength > MAX_BACKUP_BYTE_COUNT) throw new BackupRefusedError({ kind: 'tooLarge' });
+  const json = parseJson(decodeText(bytes));
+
+  // The version comes first, because a newer format may have any other shape.
+  const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
+  if (formatVersion === undefined) throw new BackupRefusedError({ kind: 'notBackup' });
+  if (formatVersion > BACKUP_FORMAT_VERSION)
+    throw new BackupRefusedError({ kind: 'newerVersion', formatVersion });
+
+  const result = backupSchema.safeParse(json);
+  if (result.success) return result.data;
+
+  const [, cardIndex, field = 'speciesId'] = result.error.issues[0]?.path ?? [];
+  throw new BackupRefusedError(
+    typeof cardIndex === 'number'
+      ? { kind: 'invalidCard', cardNumber: cardIndex + 1, field: String(field) }
+      : { kind: 'notBackup' },
+    { cause: result.error },
+  );
+}

@@ -1,0 +1,33 @@
+import { countCharacters, isBlank } from '@songbough/contract';
+
+export const MAX_NOTE_LENGTH = 2000;
+
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
+/**
+ * Returns `text` as it is stored: empty when blank, with LF line breaks, and without the code units that do
+ * not survive SQLite's UTF-8 C strings (NUL and lone surrogates).
+ */
+export function normalizeNote(text: string): string {
+  const note = text.replaceAll('\0', '').replace(/\r\n?/g, '\n').replace(LONE_SURROGATES, '\ufffd');
+  return isBlank(note) ? '' : note;
+}
+
+/** Returns the length that an edit of `savedNote` may have. A merged note over the limit can only shrink. */
+export function getNoteLengthLimit(savedNote: string): number {
+  return Math.max(MAX_NOTE_LENGTH, countCharacters(savedNote));
+}
+
+/** Appends to `localNote` the paragraphs (lines) of `importedNote` that it does not have. Nothing is cut. */
+export function joinNotes(localNote: string, importedNote: string): string {
+  if (localNote === '') return importedNote;
+
+  const localParagraphs = new Set(localNote.split('\n').map((line) => line.trim()));
+  const addition = importedNote
+    .split('\n')
+    .filter((line) => line.trim() === '' || !localParagraphs.has(line.trim()))
+    .join('\n')
+    .replace(/^\s*\n/, '')
+    .trimEnd();
+  return addition === '' ? localNote : `${localNote}\n\n${addition}`;
+}
