@@ -1,0 +1,28 @@
+import { domToBlob } from 'modern-screenshot';
+import { type ImageExporter, type ImageRequest, JPEG_QUALITY } from 'app/adapters/imageExporter';
+import { downloadBlob } from './download';
+
+async function downloadImage({ view, fileName }: ImageRequest): Promise<void> {
+  // A react-native-web view is its DOM element.
+  const element = view as unknown as HTMLElement;
+  const { width, height } = getComputedStyle(element);
+  const blob = await domToBlob(element, {
+    type: 'image/jpeg',
+    quality: JPEG_QUALITY,
+    // The default size is the bounding rectangle, which includes the transform of the preview.
+    width: parseFloat(width),
+    height: parseFloat(height),
+    scale: window.devicePixelRatio,
+  });
+  downloadBlob(blob, fileName);
+}
+
+export function createImageExporter(): ImageExporter {
+  return {
+    saveToPhotos: async (request) => {
+      await downloadImage(request);
+      return 'saved';
+    },
+    shareImage: downloadImage,
+  };
+}

@@ -1,0 +1,74 @@
+import { breakName, isLatinText, measureLine, measureLongestLine } from 'app/components/species/nameLines';
+
+/** Distance between characters of a column and between columns, in ems. */
+export const CHARACTER_PITCH_EM = 1.06;
+export const COLUMN_PITCH_EM = 1.22;
+
+/** Margins around the text, in ems. The top one holds the dyed band and the hole for the thread. */
+export const LABEL_MARGIN_EM = { top: 1.15, bottom: 0.5, side: 0.4 } as const;
+
+const VERTICAL_MARGINS_EM = LABEL_MARGIN_EM.top + LABEL_MARGIN_EM.bottom;
+const MIN_ASPECT_RATIO = 2.6;
+
+/** A second column must enlarge the text by this factor to be worth the interruption. */
+const SECOND_COLUMN_MIN_GAIN = 1.45;
+
+export interface LabelLayout {
+  readonly width: number;
+  readonly height: number;
+  readonly fontSize: number;
+  /** In reading order: the first column is drawn on the right. */
+  readonly columns: readonly string[];
+}
+
+interface LabelLimits {
+  readonly maxWidth: number;
+  readonly maxHeight: number;
+  readonly maxFontSize: number;
+  /** A name takes a second column when one column would set it below this size. */
+  readonly minFontSize: number;
+}
+
+/** Returns the shortest columns for `name`: two, or three for a scientific name with a very long word. */
+function splitIntoColumns(name: string): string[] {
+  const maxLatinLengthEm = 7;
+  if (isLatinText(name)) return breakName(name, Math.min(maxLatinLengthEm, measureLine(name) - 0.1));
+  return breakName(name, Math.min(name.length - 1, Math.floor(name.length / 2) + 1));
+}
+
+function getWidthEm(columns: readonly string[]): number {
+  return columns.length * COLUMN_PITCH_EM + 2 * LABEL_MARGIN_EM.side;
+}
+
+function getHeightEm(columns: readonly string[]): number {
+  return measureLongestLine(columns) * CHARACTER_PITCH_EM + VERTICAL_MARGINS_EM;
+}
+
+function canSplit(name: string): boolean {
+  return measureLine(name) > 4;
+}
+
+/** Returns the smallest `maxHeight` with which `layoutLabel` can set `name` at `fontSize`. */
+export function getMinLabelHeight(name: string, fontSize: number): number {
+  return getHeightEm(canSplit(name) ? splitIntoColumns(name) : [name]) * fontSize;
+}
+
+/** Fits a vertically written label for `name` within `limits`. */
+export function layoutLabel(name: string, limits: LabelLimits): LabelLayout {
+  const fitColumns = (columns: readonly string[]): LabelLayout => {
+    const fontSize = Math.min(
+      limits.maxFontSize,
+      limits.maxWidth / getWidthEm(columns),
+      limits.maxHeight / getHeightEm(columns),
+    );
+    const heightEm = Math.max(getHeightEm(columns), getWidthEm([name]) * MIN_ASPECT_RATIO);
+    const height = Math.min(limits.maxHeight, heightEm * fontSize);
+    return { columns, fontSize, width: getWidthEm(columns) * fontSize, height };
+  };
+
+  const whole = fitColumns([name]);
+  if (!canSplit(name)) return whole;
+  const split = fitColumns(splitIntoColumns(name));
+  const minGain = whole.fontSize < limits.minFontSize ? 1 : SECOND_COLUMN_MIN_GAIN;
+  return split.fontSize > whole.fontSize * minGain ? split : whole;
+}
