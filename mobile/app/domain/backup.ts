@@ -23,7 +23,7 @@ export type BackupRefusal =
   | { readonly kind: 'tooLarge' | 'unreadable' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' }
   | { readonly kind: 'newerVersion'; readonly formatVersion: number }
   /** `cardNumber` is one-based. */
-  | { readonly kind: 'invalidCard'; readonly cardNumber: number; readonly field: string };
+  | { readonly kind: 'invalidCard'; readonly cardNumber: number; readonly field: keyof BackupCard };
 
 export class BackupRefusedError extends Error {
   readonly refusal: BackupRefusal;
@@ -37,20 +37,17 @@ export class BackupRefusedError extends Error {
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
-const backupSchema = versionSchema.extend({
-  exportedAt: z.string(),
-  cards: z.array(
-    z.object({
-      speciesId: z.string().min(1),
-      firstConfirmedAt: z.iso.datetime({ offset: true }),
-      confirmCount: z.int32().min(1),
-      note: z.string().transform(normalizeNote),
-      // A position outside the garden is not an error: the merge assigns a free one.
-      gardenPage: z.number(),
-      slot: z.number(),
-    }),
-  ),
+const cardSchema = z.object({
+  speciesId: z.string().min(1),
+  firstConfirmedAt: z.iso.datetime({ offset: true }),
+  confirmCount: z.int32().min(1),
+  note: z.string().transform(normalizeNote),
+  // A position outside the garden is not an error: the merge assigns a free one.
+  gardenPage: z.number(),
+  slot: z.number(),
 });
+
+const backupSchema = versionSchema.extend({ exportedAt: z.string(), cards: z.array(cardSchema) });
 
 export function serializeBackup(cards: readonly BackupCard[], exportedAt: string): string {
   const backup: Backup = {
@@ -105,11 +102,13 @@ export function parseBackup(bytes: Uint8Array): Backup {
   const result = backupSchema.safeParse(json);
   if (result.success) return result.data;
 
-  const [, cardIndex, field = 'speciesId'] = result.error.issues[0]?.path ?? [];
+  const [, cardIndex, fieldName] = result.error.issues[0]?.path ?? [];
+  if (typeof cardIndex !== 'number')
+    throw new BackupRefusedError({ kind: 'notBackup' }, { cause: result.error });
+  // A card that is not an object has no field in its issue path.
+  const field = cardSchema.keyof().catch('speciesId').parse(fieldName);
   throw new BackupRefusedError(
-    typeof cardIndex === 'number'
-      ? { kind: 'invalidCard', cardNumber: cardIndex + 1, field: String(field) }
-      : { kind: 'notBackup' },
+    { kind: 'invalidCard', cardNumber: cardIndex + 1, field },
     { cause: result.error },
   );
 }

@@ -13,9 +13,13 @@ export function normalizeNote(text: string): string {
   return isBlank(note) ? '' : note;
 }
 
-/** Returns the length that an edit of `savedNote` may have. A merged note over the limit can only shrink. */
-export function getNoteLengthLimit(savedNote: string): number {
-  return Math.max(MAX_NOTE_LENGTH, countCharacters(savedNote));
+/**
+ * Returns how many characters `editedNote` must lose before it can replace `savedNote`.
+ * A note that an import has joined past the limit can be shortened but not lengthened.
+ */
+export function countExcessCharacters(editedNote: string, savedNote: string): number {
+  const maxLength = Math.max(MAX_NOTE_LENGTH, countCharacters(savedNote));
+  return Math.max(0, countCharacters(editedNote) - maxLength);
 }
 
 /** Appends to `localNote` the paragraphs (lines) of `importedNote` that it does not have. Nothing is cut. */

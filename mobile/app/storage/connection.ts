@@ -1,5 +1,5 @@
 import type { Database } from 'app/adapters/database';
-import { createSerialQueue } from 'app/storage/serialQueue';
+import { createSerialQueue } from 'app/domain/serialQueue';
 
 type RunTask = <Result>(task: (database: Database) => Promise<Result>) => Promise<Result>;
 

@@ -11,7 +11,8 @@ import {
 } from 'app/domain/confirmation';
 import { createPositionAllocator, isValidPosition } from 'app/domain/gardenPosition';
 import type { IdentificationSession } from 'app/domain/identification';
-import { normalizeNote } from 'app/domain/note';
+import { countExcessCharacters, normalizeNote } from 'app/domain/note';
+import { createSerialQueue } from 'app/domain/serialQueue';
 import type { SpeciesId } from 'app/domain/species';
 import { formatTimestamp } from 'app/domain/timestamp';
 import {
@@ -25,7 +26,6 @@ import {
 } from 'app/storage/cardTable';
 import type { Connection } from 'app/storage/connection';
 import { indexCards, type GardenSnapshot } from 'app/storage/gardenSnapshot';
-import { createSerialQueue } from 'app/storage/serialQueue';
 
 export type UndoResult = 'undone' | 'wouldDeleteNote';
 
@@ -42,6 +42,8 @@ export interface GardenStore extends Omit<StoreApi<GardenSnapshot>, 'setState'> 
   /** Swaps the two cards when `position` is occupied. */
   readonly moveCard: (speciesId: SpeciesId, position: GardenPosition) => Promise<void>;
   readonly deleteCard: (speciesId: SpeciesId) => Promise<void>;
+  readonly readNote: (speciesId: SpeciesId) => Promise<string>;
+  /** Rejects when `text` is over the length limit. */
   readonly saveNote: (speciesId: SpeciesId, text: string) => Promise<void>;
   readonly importCards: (importedCards: readonly BackupCard[]) => Promise<ImportSummary>;
   /** Returns every card with its note, in garden order, after all pending writes. */
@@ -159,8 +161,14 @@ export async function loadGardenStore(
     setState(buildSnapshot());
   }
 
+  async function readNote(speciesId: SpeciesId): Promise<string> {
+    return (await readCard(speciesId)).note;
+  }
+
   async function saveNote(speciesId: SpeciesId, text: string): Promise<void> {
     const note = normalizeNote(text);
+    const excessCount = countExcessCharacters(note, await readNote(speciesId));
+    if (excessCount > 0) throw new RangeError(`text exceeds the note length limit by ${excessCount}`);
     await connection.runTransaction((database) =>
       updateNote(database, speciesId, note, formatTimestamp(new Date())),
     );
@@ -200,6 +208,7 @@ export async function loadGardenStore(
       enqueueTask(() => undoConfirmation(session.id, speciesId, options?.deleteNote ?? false)),
     moveCard: (speciesId, position) => enqueueTask(() => moveCard(speciesId, position)),
     deleteCard: (speciesId) => enqueueTask(() => deleteCard(speciesId)),
+    readNote: (speciesId) => enqueueTask(() => readNote(speciesId)),
     saveNote: (speciesId, text) => enqueueTask(() => saveNote(speciesId, text)),
     importCards: (importedCards) => enqueueTask(() => importCards(importedCards)),
     readAllCards: () => enqueueTask(() => connection.runQuery(selectAllCards)),
