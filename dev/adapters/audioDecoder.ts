@@ -1,0 +1,30 @@
+import { wrap, type Remote } from 'comlink';
+
+import type { AudioDecoder } from 'app/recognition/importClip';
+
+import { WORKER_DIRECTORY_URL } from '../publicFiles';
+import type { AudioHeaderWorker } from '../workers/audioHeader';
+
+let headerWorker: Remote<AudioHeaderWorker> | undefined;
+
+function readHeader(bytes: ArrayBuffer): ReturnType<AudioHeaderWorker['readHeader']> {
+  headerWorker ??= wrap<AudioHeaderWorker>(new Worker(`${WORKER_DIRECTORY_URL}audioHeader.js`));
+  return headerWorker.readHeader(new Uint8Array(bytes));
+}
+
+export function createAudioDecoder(): AudioDecoder {
+  return {
+    probeDurationSec: async (bytes) => (await readHeader(bytes)).durationSec ?? null,
+
+    async decodeAudio(bytes) {
+      // A context resamples to its own rate, so it is created at the file's rate.
+      const { sampleRate } = await readHeader(bytes);
+      if (sampleRate === undefined) throw new Error('The header has no sample rate');
+      const audio = await new OfflineAudioContext({ length: 1, sampleRate }).decodeAudioData(bytes);
+      const channels = Array.from({ length: audio.numberOfChannels }, (_, index) =>
+        audio.getChannelData(index),
+      );
+      return { channels, sampleRate };
+    },
+  };
+}

@@ -1,0 +1,5 @@
+declare module '*.tflite' {
+  /** The file's id in Metro's asset registry. */
+  const assetId: number;
+  export default assetId;
+}
