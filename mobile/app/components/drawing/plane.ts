@@ -57,6 +57,19 @@ export function getBoundingRect(rects: readonly Rect[]): Rect {
   };
 }
 
-export function scaleRect({ x, y, width, height }: Rect, scale: number): Rect {
-  return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+export function doRectsOverlap(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+export function getCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function centerRect({ width, height }: Size, center: Point): Rect {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }

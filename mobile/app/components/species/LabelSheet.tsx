@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { Canvas } from 'app/components/drawing/Canvas';
 import { CHARACTER_PITCH_EM, LABEL_MARGIN_EM, type LabelLayout } from 'app/components/species/labelLayout';
 import { createLabelOrnament } from 'app/components/species/labelOrnament';
 import { measureLongestLine } from 'app/components/species/nameLines';
@@ -17,6 +18,8 @@ const GOLD_COLOR = '#c9a24d';
 interface LabelSheetProps {
   readonly species: Species;
   readonly layout: LabelLayout;
+  /** Points per unit of `layout`. */
+  readonly scale?: number;
   readonly palette: Palette;
   readonly restored?: boolean;
   readonly hasHole?: boolean;
@@ -26,6 +29,7 @@ interface LabelSheetProps {
 export function LabelSheet({
   species,
   layout,
+  scale = 1,
   palette,
   restored = false,
   hasHole = true,
@@ -38,8 +42,8 @@ export function LabelSheet({
   const borderWidth = Math.max(0.6, fontSize * 0.035);
 
   return (
-    <View aria-hidden style={{ width, height }}>
-      <Svg width={width} height={height}>
+    <View aria-hidden style={{ width: width * scale, height: height * scale }}>
+      <Canvas width={width} height={height} scale={scale}>
         <Rect width={width} height={height} fill={palette.paper} />
         <Rect width={width} height={height} fill={SHEET_COLOR} fillOpacity={restored ? 0.2 : 0.8} />
         <Path d={ornament.washPath} fill={dyeColor} fillOpacity={0.2} />
@@ -54,12 +58,12 @@ export function LabelSheet({
           strokeWidth={2 * borderWidth}
           strokeDasharray={restored ? [4 * borderWidth, 4 * borderWidth] : undefined}
         />
-      </Svg>
+      </Canvas>
       <VerticalText
         columns={columns}
-        centerX={width / 2}
-        top={textTop}
-        fontSize={fontSize}
+        centerX={(width * scale) / 2}
+        top={textTop * scale}
+        fontSize={fontSize * scale}
         color={restored ? palette.secondaryInk : palette.ink}
       />
     </View>

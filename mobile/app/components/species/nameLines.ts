@@ -57,7 +57,13 @@ function breakCjkName(name: string, maxCharacterCount: number): string[] {
     const isForbidden =
       FORBIDDEN_AT_LINE_START.includes(name[index]) || FORBIDDEN_AT_LINE_END.includes(name[index - 1]);
     const imbalance = Math.abs(index - name.length / lineCount);
-    return imbalance + (isForbidden ? 100 : 0) + (boundaries.includes(index) ? 0 : 2.1);
+    const leavesOneCharacter = index === 1 || index === name.length - 1;
+    return (
+      imbalance +
+      (isForbidden ? 100 : 0) +
+      (leavesOneCharacter ? 10 : 0) +
+      (boundaries.includes(index) ? 0 : 2.1)
+    );
   };
 
   let breakIndex = maxCharacterCount;

@@ -1,0 +1,227 @@
+import { clampValue, type Point, type Rect, type Span } from 'app/components/drawing/plane';
+import {
+  findLimbPoint,
+  getLowerEdge,
+  type Limb,
+  type LimbPoint,
+  roundCorners,
+  sliceLimb,
+  taperLimb,
+} from 'app/components/garden/geometry/limb';
+import type { Perch } from 'app/components/garden/geometry/skeleton';
+import { getMinLabelHeight, type LabelLayout, layoutLabel } from 'app/components/species/labelLayout';
+import { breakName, measureLongestLine } from 'app/components/species/nameLines';
+
+export const MIN_FONT_SIZE = 11;
+export const CAPTION_LINE_HEIGHT_EM = 1.16;
+
+/** Clear space around each bird, label and name. */
+const GAP = 2;
+
+/** Limits of a bird, as fractions of `figureSize`. */
+const MAX_BIRD_WIDTH = 1.25;
+const MAX_BIRD_HEIGHT = 1.2;
+const MAX_DEPTH_BELOW_FEET = 0.3;
+
+/** Lengths at a `unit` of 1. The width holds three columns at `MIN_FONT_SIZE`. */
+const MAX_LABEL_WIDTH = 50;
+const THREAD_LENGTH = 6;
+
+/** A row is made taller when it would shrink a bird below this fraction of its preferred size. */
+const MIN_BIRD_SCALE = 0.62;
+
+export interface Figure {
+  readonly slot: number;
+  readonly name: string;
+  /** Null for a text-only species. `anchor` is the position of the feet, as fractions of the picture. */
+  readonly picture: { readonly aspectRatio: number; readonly anchor: Point } | null;
+}
+
+interface BasePlacement {
+  readonly slot: number;
+  readonly frame: Rect;
+  /** How much taller the row must be for the figure to reach its minimum size. Zero or less when it fits. */
+  readonly missingHeight: number;
+}
+
+export interface BirdPlacement extends BasePlacement {
+  readonly kind: 'bird';
+  readonly caption: Rect & { readonly lines: readonly string[]; readonly fontSize: number };
+}
+
+export interface LabelPlacement extends BasePlacement {
+  readonly kind: 'label';
+  readonly label: LabelLayout;
+  /** The twig that the label hangs from. Empty when it hangs from the bough itself. */
+  readonly twigs: readonly Limb[];
+  /** Where the label's thread is tied. */
+  readonly knot: LimbPoint;
+}
+
+export type Placement = BirdPlacement | LabelPlacement;
+
+export interface PlacementContext {
+  readonly perch: Perch;
+  readonly trunk: Limb;
+  readonly figureSize: number;
+  readonly fontSize: number;
+  readonly unit: number;
+  /** Returns the lowest y that the rows above occupy within `span`. */
+  readonly getCeiling: (span: Span) => number;
+  /** The y down to which the space under the bough is vacant. Null when another row follows. */
+  readonly floor: number | null;
+}
+
+export function getOccupiedRects(placement: Placement): Rect[] {
+  return placement.kind === 'bird' ? [placement.frame, placement.caption] : [placement.frame];
+}
+
+/** Returns the part of the perch that the trunk leaves free from `top` to `bottom`. */
+function getSpanBesideTrunk({ perch, trunk }: PlacementContext, top: number, bottom: number): Span {
+  const edges = sliceLimb(trunk, 'y', top, bottom).map(({ x, radius }) => x + perch.direction * 1.2 * radius);
+  return perch.direction === 1
+    ? { left: Math.max(perch.left, ...edges) + GAP, right: perch.right - GAP }
+    : { left: perch.left + GAP, right: Math.min(perch.right, ...edges) - GAP };
+}
+
+/** Positions a figure of `width` on its perch, as far from a leaning trunk as the perch allows. */
+function positionSpan(width: number, context: PlacementContext): Span {
+  const { perch, figureSize } = context;
+  const { y } = findLimbPoint(perch.bough, 'x', (perch.left + perch.right) / 2);
+  const vacant = getSpanBesideTrunk(context, y - 0.8 * figureSize, y);
+  const left = clampValue(
+    (vacant.left + vacant.right - width) / 2,
+    perch.left + GAP / 2,
+    perch.right - GAP / 2 - width,
+  );
+  return { left, right: left + width };
+}
+
+function placeCaption(name: string, frame: Rect, context: PlacementContext): BirdPlacement['caption'] {
+  const { perch, fontSize } = context;
+  const getTop = (span: Span): number =>
+    Math.max(getLowerEdge(perch.bough, span) + GAP, frame.y + frame.height);
+  const lineHeight = fontSize * CAPTION_LINE_HEIGHT_EM;
+
+  // Each added line reaches further down the trunk, which can narrow the span again.
+  for (let lineCount = 1; ; lineCount += 1) {
+    const span = getSpanBesideTrunk(context, frame.y + frame.height, getTop(perch) + lineCount * lineHeight);
+    const lines = breakName(name, (span.right - span.left) / fontSize);
+    if (lines.length > lineCount) continue;
+
+    const width = measureLongestLine(lines) * fontSize;
+    const x = clampValue(frame.x + (frame.width - width) / 2, span.left, span.right - width);
+    const y = getTop({ left: x, right: x + width });
+    return { x, y, width, height: lines.length * lineHeight, lines, fontSize };
+  }
+}
+
+function placeBird(
+  { slot, name }: Figure,
+  { aspectRatio, anchor }: NonNullable<Figure['picture']>,
+  context: PlacementContext,
+): BirdPlacement {
+  const { perch, figureSize, getCeiling } = context;
+  const preferredWidth = Math.min(
+    perch.right - perch.left - GAP,
+    figureSize * Math.sqrt(aspectRatio),
+    figureSize * MAX_BIRD_WIDTH,
+    figureSize *
+      aspectRatio *
+      Math.min(MAX_BIRD_HEIGHT, Math.max(0.8, MAX_DEPTH_BELOW_FEET / (1 - anchor.y))),
+  );
+  const span = positionSpan(preferredWidth, context);
+  const support = findLimbPoint(perch.bough, 'x', span.left + anchor.x * preferredWidth);
+  const feet = { x: support.x, y: support.y - support.radius / 3 };
+
+  // Scaling about the feet keeps the bird on the bough and within its preferred frame.
+  const headroom = feet.y - getCeiling(span) - GAP;
+  const preferredHeadroom = (anchor.y * preferredWidth) / aspectRatio;
+  const width = preferredWidth * clampValue(headroom / preferredHeadroom, MIN_BIRD_SCALE, 1);
+  const height = width / aspectRatio;
+  const frame = { x: feet.x - anchor.x * width, y: feet.y - anchor.y * height, width, height };
+
+  return {
+    kind: 'bird',
+    slot,
+    frame,
+    caption: placeCaption(name, frame, context),
+    missingHeight: MIN_BIRD_SCALE * preferredHeadroom - headroom,
+  };
+}
+
+/** Returns a shoot that forks from the bough beside the label and arches over it through `knot`. */
+function createLabelTwig(knot: Point, labelWidth: number, { perch, unit }: PlacementContext): Limb {
+  const getX = (offset: number): number => knot.x + perch.direction * offset;
+  const clearance = labelWidth / 2 + 7 * unit;
+  const root = findLimbPoint(perch.bough, 'x', getX(-clearance - 17 * unit));
+  const rise = root.y - knot.y;
+  const tipRise = perch.slot % 2 === 0 ? 3 : -5;
+  const points = [
+    root,
+    { x: getX(-clearance - 5 * unit), y: root.y - 0.34 * rise },
+    { x: getX(-clearance), y: knot.y + Math.min(0.24 * rise, 13 * unit) },
+    { x: getX(-4 * unit), y: knot.y },
+    { x: getX(11 * unit), y: knot.y },
+    { x: getX(clearance + 7 * unit), y: knot.y - tipRise * unit },
+  ];
+  return roundCorners(taperLimb(points, Math.min(root.radius, 1.8 * unit), 0.4 * unit));
+}
+
+function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPlacement {
+  const { perch, figureSize, unit, floor, getCeiling } = context;
+  const maxWidth = Math.min(perch.right - perch.left - GAP, MAX_LABEL_WIDTH * unit);
+  const span = positionSpan(maxWidth, context);
+  const support = findLimbPoint(perch.bough, 'x', (span.left + span.right) / 2);
+  const threadLength = THREAD_LENGTH * unit;
+
+  // A label has no caption, so a long one hangs past its bough, into the space where the caption would be.
+  const minTop = getCeiling(span) + GAP + 3 * unit + threadLength;
+  const maxHeight = support.y + 0.42 * figureSize - minTop;
+  const minHeight = getMinLabelHeight(name, MIN_FONT_SIZE);
+  const label = layoutLabel(name, {
+    maxWidth,
+    maxHeight: Math.max(minHeight, Math.min(maxHeight, 1.5 * figureSize)),
+    maxFontSize: Math.max(MIN_FONT_SIZE, figureSize / 5.8),
+    minFontSize: MIN_FONT_SIZE,
+  });
+  const getFrame = (y: number): Rect => ({
+    x: support.x - label.width / 2,
+    y,
+    width: label.width,
+    height: label.height,
+  });
+
+  const topUnderBough = getLowerEdge(perch.bough, span) + threadLength;
+  if (floor !== null && topUnderBough + label.height <= floor) {
+    return {
+      kind: 'label',
+      slot,
+      label,
+      frame: getFrame(topUnderBough),
+      knot: support,
+      twigs: [],
+      missingHeight: 0,
+    };
+  }
+
+  // A label that ended on the bough would seem to stand on it, so it clears the bough or overlaps it.
+  const topAboveBough = support.y - 9 * unit - label.height;
+  const top =
+    topAboveBough >= minTop ? topAboveBough : Math.max(minTop, support.y + 12 * unit - label.height);
+  const knot = { x: support.x, y: top - threadLength, radius: unit };
+  const twigs = [createLabelTwig(knot, label.width, context)];
+  return {
+    kind: 'label',
+    slot,
+    label,
+    frame: getFrame(top),
+    knot,
+    twigs,
+    missingHeight: minHeight - maxHeight,
+  };
+}
+
+export function placeFigure(figure: Figure, context: PlacementContext): Placement {
+  return figure.picture ? placeBird(figure, figure.picture, context) : placeLabel(figure, context);
+}

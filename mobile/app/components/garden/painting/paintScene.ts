@@ -1,0 +1,75 @@
+import type { Rect } from 'app/components/drawing/plane';
+import { formatEllipse, formatPolyline } from 'app/components/drawing/svgPath';
+import type { LimbPoint } from 'app/components/garden/geometry/limb';
+import type { Placement } from 'app/components/garden/geometry/placement';
+import type { SceneLayout } from 'app/components/garden/geometry/sceneLayout';
+import { paintBackdrop } from 'app/components/garden/painting/backdrop';
+import { paintBark } from 'app/components/garden/painting/bark';
+import { getGrowth, growFoliage, paintFoliage } from 'app/components/garden/painting/foliage';
+import type { Layer } from 'app/components/garden/painting/layer';
+import { growBoughTwigs, type GrowthSpace, growTrunkTwigs } from 'app/components/garden/painting/twigs';
+
+const THREAD_COLOR = '#b5482f';
+
+/** The corners of a bird's frame are empty, so foliage may enter this fraction of it from each side. */
+const BIRD_INSET = 0.2;
+
+function getObstacles(placement: Placement): Rect[] {
+  if (placement.kind === 'label') return [placement.frame];
+  const { x, y, width, height } = placement.frame;
+  const body = {
+    x: x + BIRD_INSET * width,
+    y,
+    width: (1 - 2 * BIRD_INSET) * width,
+    height: (1 - BIRD_INSET) * height,
+  };
+  return [body, placement.caption];
+}
+
+/** Paints a thread from each `knot` straight down to `endY`. */
+export function paintThreads(threads: readonly { knot: LimbPoint; endY: number }[], unit: number): Layer {
+  const paths = threads.map(
+    ({ knot, endY }) =>
+      formatEllipse(knot, 0.6 * unit, knot.radius + 0.3 * unit) +
+      formatPolyline([knot, { x: knot.x, y: endY }]),
+  );
+  return { name: 'threads', path: paths.join(''), stroke: THREAD_COLOR, strokeWidth: 0.8 * unit };
+}
+
+/** Returns the layers of a garden page, back to front. Nothing grows into `reservedRects`. */
+export function paintScene(layout: SceneLayout, reservedRects: readonly Rect[]): Layer[] {
+  const { seed, unit, width, height, trunk, boughs, placements } = layout;
+  const labels = placements.filter((placement) => placement.kind === 'label');
+  const space: GrowthSpace = {
+    seed,
+    unit,
+    bounds: { x: 0, y: 8 * unit, width, height: height - 16 * unit },
+    obstacles: [...placements.flatMap(getObstacles), ...reservedRects],
+  };
+  const twigs = [
+    ...labels.flatMap((label) => label.twigs),
+    ...growBoughTwigs(boughs, space),
+    ...growTrunkTwigs(trunk, space),
+  ];
+
+  const radius = 46 * unit ** 1.3;
+  const moon = {
+    x: width * (seed % 2 === 0 ? 0.66 : 0.34),
+    y: Math.max(radius + 12, boughs[0][0].y - 0.8 * layout.figureSize),
+    radius,
+  };
+
+  return [
+    ...paintBackdrop(layout, moon, seed),
+    ...paintBark([trunk, ...boughs], twigs, seed, unit),
+    ...paintFoliage(
+      growFoliage([...twigs, ...boughs, trunk], getGrowth(placements.length), space),
+      seed,
+      unit,
+    ),
+    paintThreads(
+      labels.map(({ knot, frame }) => ({ knot, endY: frame.y })),
+      unit,
+    ),
+  ];
+}

@@ -1,0 +1,30 @@
+import type { BundledAssets } from 'app/assets/types';
+import type { Figure } from 'app/components/garden/geometry/placement';
+import { findIllustration } from 'app/components/species/findIllustration';
+import type { Language } from 'app/domain/language';
+import { getCommonName, type Species } from 'app/domain/species';
+
+export interface SceneBird {
+  readonly species: Species;
+  readonly slot: number;
+  /** Imported from a backup and not yet unlocked. */
+  readonly restored?: boolean;
+}
+
+export function createFigure(
+  { species, slot }: SceneBird,
+  assets: BundledAssets,
+  language: Language,
+  imageKind: 'thumbnail' | 'detail',
+): Figure {
+  const illustration = findIllustration(assets, species);
+  return {
+    slot,
+    name: getCommonName(species, language),
+    picture: illustration && {
+      aspectRatio: illustration[imageKind].width / illustration[imageKind].height,
+      anchor:
+        imageKind === 'thumbnail' ? illustration.anchor : (illustration.detailAnchor ?? illustration.anchor),
+    },
+  };
+}

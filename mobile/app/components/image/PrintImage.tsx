@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { getFrameStyle } from 'app/components/drawing/frameStyle';
+import type { Rect } from 'app/components/drawing/plane';
+import type { ImageListener } from 'app/components/image/useImageLoading';
+import type { Illustration } from 'app/domain/illustration';
+import type { SpeciesId } from 'app/domain/species';
+
+interface PrintImageProps {
+  readonly speciesId: SpeciesId;
+  readonly illustration: Illustration;
+  readonly frame: Rect;
+  readonly scale: number;
+  readonly imageListener: ImageListener;
+}
+
+export function PrintImage({
+  speciesId,
+  illustration,
+  frame,
+  scale,
+  imageListener,
+}: PrintImageProps): ReactElement {
+  return (
+    <Image
+      testID="print-image"
+      alt=""
+      source={illustration.detail.source}
+      contentFit="contain"
+      style={getFrameStyle(frame, scale)}
+      // `onLoad` fires before the view shows the bitmap.
+      onDisplay={() => imageListener.onDisplay(speciesId)}
+      onError={imageListener.onError}
+    />
+  );
+}
