@@ -26,3 +26,10 @@ export type CardSummary = Omit<Card, 'note' | 'updatedAt'>;
 export function summarizeCard({ note, updatedAt, ...summary }: Card): CardSummary {
   return summary;
 }
+
+export type CardState = 'unlocked' | 'restored' | 'uncollected';
+
+export function getCardState(card: CardSummary | undefined): CardState {
+  if (!card) return 'uncollected';
+  return card.unlocked ? 'unlocked' : 'restored';
+}

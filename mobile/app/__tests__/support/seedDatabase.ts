@@ -25,15 +25,23 @@ export function createCard(seed: CardSeed, index = 0): Card {
   };
 }
 
-export async function openSeededDatabase(
+export async function seedDatabase(
+  database: Database,
   seeds: readonly CardSeed[],
   settings: Partial<Settings> = {},
-): Promise<Database> {
-  const database = await openTestDatabase();
+): Promise<void> {
   const connection = createConnection(database);
   await migrateDatabase(connection);
   await upsertCards(database, seeds.map(createCard));
   const settingsStore = await loadSettingsStore(connection, null);
   await settingsStore.updateSettings(settings);
+}
+
+export async function openSeededDatabase(
+  seeds: readonly CardSeed[],
+  settings: Partial<Settings> = {},
+): Promise<Database> {
+  const database = await openTestDatabase();
+  await seedDatabase(database, seeds, settings);
   return database;
 }
