@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ShareAnchor } from 'app/adapters/shareSheet';
+import { measureShareAnchor } from 'app/components/backup/measureShareAnchor';
 import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
 import { Dialog } from 'app/components/common/Dialog';
@@ -30,14 +30,9 @@ export function ExportRow(): ReactElement {
 
   async function shareBackup(): Promise<void> {
     setStatus('exporting');
-    let anchor: ShareAnchor | undefined;
-    // The callback is synchronous in React Native's new architecture.
-    rowRef.current?.measureInWindow((x, y, width, height) => {
-      anchor = { x, y, width, height };
-    });
     try {
       const backup = await exportBackup(garden);
-      await backupFiles.shareBackup(backup, anchor);
+      await backupFiles.shareBackup(backup, measureShareAnchor(rowRef.current));
       setExportedAt(backup.exportedAt);
       setStatus('confirming');
     } catch {

@@ -5,7 +5,6 @@ export const card: Translation<typeof zh> = {
   title: 'カード',
   speciesTitle: '鳥の情報',
   textOnly: '文字の記録',
-  noIllustration: 'この鳥の図版は収録されていません',
   checklists: {
     both: '日本・中国で記録あり',
     china: '中国で記録あり',

@@ -18,13 +18,12 @@ export const collection: Translation<typeof zh> = {
   order: {
     family: '科順',
     date: '日付順',
-    switchToFamily: '科順に並べ替える',
-    switchToDate: '日付順に並べ替える',
   },
+  orderLabels: { family: '科順。タップで日付順に変更', date: '日付順。タップで科順に変更' },
   sections: { textOnly: '文字の記録', uncollected: '未収集' },
   speciesTotal: '{{total}}種',
-  complete: 'コンプリート',
   restored: '未解放',
+  openIndex: '目次を開く',
   index: '目次',
   empty: {
     title: '収集した鳥はまだいません',
@@ -34,7 +33,6 @@ export const collection: Translation<typeof zh> = {
     label: '鳥とメモを検索',
     placeholder: '名前・学名・メモ',
     clear: '検索をクリア',
-    results: '検索結果',
     resultTotal: '{{total}}種見つかりました',
     emptyTitle: '見つかりませんでした',
     emptyMessage: '和名はひらがなかカタカナで入力してください。名前の一部や学名でも探せます。',

@@ -2,7 +2,6 @@ export const card = {
   title: '鸟卡',
   speciesTitle: '鸟种',
   textOnly: '文字记录',
-  noIllustration: '这种鸟暂无古典插画',
   checklists: {
     both: '中国、日本有记录',
     china: '中国有记录',
