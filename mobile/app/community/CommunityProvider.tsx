@@ -1,13 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,6 +10,7 @@ import {
 } from 'app/community/accountController';
 import type { SpeciesId } from 'app/domain/species';
 import { useServices } from 'app/services';
+import { useRequiredContext } from 'app/useRequiredContext';
 
 interface Community {
   readonly account: AccountController;
@@ -66,9 +59,7 @@ export function CommunityProvider({
 }
 
 export function useCommunity(): Community {
-  const community = useContext(CommunityContext);
-  if (!community) throw new Error('useCommunity must be called inside CommunityProvider');
-  return community;
+  return useRequiredContext(CommunityContext, 'CommunityProvider');
 }
 
 export function useAccountState<Selection>(select: (state: AccountState) => Selection): Selection {

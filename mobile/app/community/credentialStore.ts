@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from 'app/adapters/community';
 import { readStoredJson } from 'app/community/storedJson';
+import { createSerialQueue } from 'app/domain/serialQueue';
 
 const STORAGE_KEY = 'community.credentials';
 
@@ -26,7 +27,7 @@ export const EMPTY_CREDENTIALS: Credentials = { session: null, tokensToRevoke: [
 
 export function createCredentialStore(secureStorage: KeyValueStorage): CredentialStore {
   let credentials = EMPTY_CREDENTIALS;
-  let writeQueue: Promise<unknown> = Promise.resolve();
+  const enqueueWrite = createSerialQueue();
 
   async function writeCredentials(updated: Credentials): Promise<void> {
     if (updated.session === null && updated.tokensToRevoke.length === 0) {
@@ -43,10 +44,7 @@ export function createCredentialStore(secureStorage: KeyValueStorage): Credentia
       credentials =
         (await readStoredJson(secureStorage, STORAGE_KEY, credentialsSchema)) ?? EMPTY_CREDENTIALS;
     },
-    updateCredentials: (update) => {
-      const write = writeQueue.then(() => writeCredentials({ ...credentials, ...update(credentials) }));
-      writeQueue = Promise.allSettled([write]);
-      return write;
-    },
+    updateCredentials: (update) =>
+      enqueueWrite(() => writeCredentials({ ...credentials, ...update(credentials) })),
   };
 }

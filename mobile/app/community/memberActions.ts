@@ -124,7 +124,7 @@ export function createMemberActions({
         removeCachedShares(queryClient, queries.feed, (share) => share.member.id === memberId);
         resetPublicGarden(memberId);
       });
-      void queryClient.prefetchQuery(queries.blockList);
+      void queryClient.prefetchQuery(queries.blockedMembers);
     },
 
     unblockMember: async (memberId) => {
@@ -133,9 +133,8 @@ export function createMemberActions({
         async () => !(await isBlocked(memberId)),
       );
       await updateCache(() => {
-        queryClient.setQueryData(
-          queries.blockList.queryKey,
-          (data) => data && { blocks: data.blocks.filter((block) => block.member.id !== memberId) },
+        queryClient.setQueryData(queries.blockedMembers.queryKey, (members) =>
+          members?.filter((member) => member.id !== memberId),
         );
         resetPublicGarden(memberId);
       });

@@ -1,4 +1,4 @@
-import type { BlockList, FeedPage, Member, OwnSharePage, PublicGarden } from '@songbough/contract';
+import type { FeedPage, Member, OwnSharePage, PublicGarden, PublicMember } from '@songbough/contract';
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -36,7 +36,7 @@ export interface MemberQueries {
   readonly member: SingleQuery<Member>;
   readonly feed: PagedQuery<FeedPage>;
   readonly ownShares: PagedQuery<OwnSharePage>;
-  readonly blockList: SingleQuery<BlockList>;
+  readonly blockedMembers: SingleQuery<PublicMember[]>;
   readonly getPublicGardenQuery: (memberId: string) => SingleQuery<PublicGarden>;
 }
 
@@ -63,9 +63,12 @@ export function createMemberQueries(send: SendAsMember): MemberQueries {
       staleTime: 0,
       meta: { isPersisted: true },
     }),
-    blockList: queryOptions({
-      queryKey: ['blockList'] as QueryKey,
-      queryFn: () => send((api, token) => api.getBlockList(token)),
+    blockedMembers: queryOptions({
+      queryKey: ['blockedMembers'] as QueryKey,
+      queryFn: async () => {
+        const { blocks } = await send((api, token) => api.getBlockList(token));
+        return blocks.map((block) => block.member);
+      },
       staleTime: 0,
       meta: { isPersisted: true },
     }),

@@ -19,6 +19,7 @@ export const account: Translation<typeof zh> = {
     nicknameHint: '投稿と一緒に表示されます',
     password: 'パスワード',
     passwordHint: '{{passwordMinLength}}文字以上',
+    signInPasswordHint: 'パスワードの再発行はできません',
     repeatedPassword: 'パスワード（確認）',
     showPassword: 'パスワードを表示',
     hidePassword: 'パスワードを隠す',

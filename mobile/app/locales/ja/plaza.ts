@@ -12,8 +12,8 @@ export const plaza: Translation<typeof zh> = {
   },
   loadFailed: '読み込めませんでした',
   refresh: '更新',
+  loadMore: 'さらに読み込む',
   shareBirds: '鳥を投稿する',
-  nameSeparator: '、',
   invitation: {
     title: 'みんなが聴いた鳥たち',
     message:
@@ -64,10 +64,8 @@ export const plaza: Translation<typeof zh> = {
   },
   garden: {
     title: '{{nickname}}さんの庭',
-    total: '{{total}}種',
-    note: '公開された鳥だけの庭です。あなたのカードは解放されません。',
-    emptyTitle: '枝にはまだ鳥がいません',
-    emptyMessage: '投稿が審査を通ると、その鳥がここに止まります。',
+    summary: '公開中の{{total}}種です。見てもカードは解放されません。',
+    empty: 'まだ鳥がいません。投稿が審査を通ると、その鳥が枝に止まります。',
     blockedTitle: 'この人をブロック中です',
     blockedMessage: 'ブロックを解除すると、公開の庭をまた見られます。',
     missingTitle: 'この庭はもうありません',

@@ -14,6 +14,7 @@ export const account = {
     nicknameHint: '显示在你的分享旁边',
     password: '密码',
     passwordHint: '至少 {{passwordMinLength}} 个字符',
+    signInPasswordHint: '密码无法找回，请妥善保管',
     repeatedPassword: '再次输入密码',
     showPassword: '显示密码',
     hidePassword: '隐藏密码',

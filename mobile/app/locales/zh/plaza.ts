@@ -9,8 +9,8 @@ export const plaza = {
   },
   loadFailed: '没能加载',
   refresh: '刷新',
+  loadMore: '加载更多',
   shareBirds: '分享我的鸟',
-  nameSeparator: '、',
   invitation: {
     title: '看看大家听到了什么鸟',
     message: '登录后可以浏览广场、点赞和分享。不需要手机号或邮箱，你的鸟园和笔记始终只留在这台手机上。',
@@ -60,10 +60,8 @@ export const plaza = {
   },
   garden: {
     title: '{{nickname}} 的鸟园',
-    total: '{{total}} 种',
-    note: '这里只有已公开分享的鸟，不会解锁你的鸟卡。',
-    emptyTitle: '枝头还空着',
-    emptyMessage: '分享通过审核后，其中的鸟会出现在这里。',
+    summary: '公开分享了 {{total}} 种。浏览不会解锁你的鸟卡。',
+    empty: '枝头还空着。分享通过审核后，其中的鸟会出现在这里。',
     blockedTitle: '你已屏蔽这位鸟友',
     blockedMessage: '解除屏蔽后，可以再看到对方的公开鸟园。',
     missingTitle: '这座鸟园不在了',

@@ -1,0 +1,66 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from 'app/community/useAction';
+import { useErrorMessage } from 'app/components/account/useErrorMessages';
+import { Dialog } from 'app/components/common/Dialog';
+import { useToast } from 'app/components/common/Toast';
+
+interface ActionDialogProps {
+  readonly title: string;
+  readonly confirmLabel: string;
+  readonly destructive?: boolean;
+  readonly successMessage?: string;
+  /** Shown when `onConfirm` fails although the server may have applied it. */
+  readonly unconfirmedMessage?: string;
+  readonly onConfirm: () => Promise<void>;
+  /** Called once the dialog is off screen, for the parent to unmount it. */
+  readonly onDismiss: () => void;
+  readonly children: ReactNode;
+}
+
+/** Opens on mount, and cannot be closed while `onConfirm` runs, so that its outcome is always seen. */
+export function ActionDialog({
+  title,
+  confirmLabel,
+  destructive = false,
+  successMessage,
+  unconfirmedMessage,
+  onConfirm,
+  onDismiss,
+  children,
+}: ActionDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [isVisible, setIsVisible] = useState(true);
+  const { isPending, error, runAction } = useAction();
+  const errorMessage = useErrorMessage(error, unconfirmedMessage);
+
+  async function confirmAction(): Promise<void> {
+    await onConfirm();
+    setIsVisible(false);
+    if (successMessage !== undefined) showToast(successMessage);
+  }
+
+  function closeDialog(): void {
+    if (!isPending) setIsVisible(false);
+  }
+
+  return (
+    <Dialog
+      visible={isVisible}
+      title={title}
+      errorMessage={errorMessage}
+      action={{
+        label: errorMessage === null ? confirmLabel : t('common.retry'),
+        variant: destructive ? 'danger' : 'primary',
+        busy: isPending,
+        disabled: !isVisible,
+        onPress: () => void runAction(confirmAction),
+      }}
+      onClose={closeDialog}
+      onHidden={onDismiss}
+    >
+      {children}
+    </Dialog>
+  );
+}

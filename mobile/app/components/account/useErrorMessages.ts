@@ -1,0 +1,25 @@
+import { isIssueCode, LIMITS } from '@songbough/contract';
+import type { FieldError } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CommunityError, getErrorCode, isOutcomeUnknown } from 'app/community/communityError';
+
+/**
+ * Translates `error`, or returns null when it is null. `unconfirmedMessage` replaces the translation
+ * when the server may have applied the request.
+ */
+export function useErrorMessage(error: unknown, unconfirmedMessage?: string): string | null {
+  const { t } = useTranslation();
+  if (error === null) return null;
+  if (unconfirmedMessage !== undefined && isOutcomeUnknown(error)) return unconfirmedMessage;
+  if (error instanceof CommunityError && error.code === 'rate_limited' && error.retryAfterSeconds !== null) {
+    return t('account.retryAfter', { minutes: Math.ceil(error.retryAfterSeconds / 60) });
+  }
+  return t(`account.errors.${getErrorCode(error)}`);
+}
+
+/** Translates a field error whose message is an issue code. Any other message is already translated. */
+export function useFieldErrorMessage(fieldError: FieldError | undefined): string | undefined {
+  const { t } = useTranslation();
+  const message = fieldError?.message;
+  return isIssueCode(message) ? t(`account.issues.${message}`, { ...LIMITS }) : message;
+}
