@@ -1,0 +1,23 @@
+import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify';
+import pg from 'pg';
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/** Logs the route's pattern instead of the URL, which a client could fill with any text. */
+function serializeRequest(request: FastifyRequest) {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** PostgreSQL quotes row values in its messages, so its errors are logged by SQLSTATE and stack frames alone. */
+function serializeError(error: FastifyError) {
+  const { code, name, stack = '' } = error;
+  const message = error instanceof pg.DatabaseError ? `PostgreSQL error ${code}` : error.message;
+  return { type: name, code, message, stack: stack.replace(error.message, () => message) };
+}
+
+/** Builds logger options under which no token, password, address or member's text is logged. */
+export function createLoggerOptions(level: string, stream?: LogStream): FastifyServerOptions['logger'] {
+  return { level, stream, serializers: { req: serializeRequest, err: serializeError } };
+}
