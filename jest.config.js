@@ -18,6 +18,7 @@ module.exports = {
     roots: ['<rootDir>/mobile', '<rootDir>/test/screens'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/mobile/app/__tests__/support/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest', '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   })),
 };

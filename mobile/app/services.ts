@@ -6,6 +6,7 @@ import type { Database } from 'app/adapters/database';
 import type { Device } from 'app/adapters/device';
 import type { ImageExporter } from 'app/adapters/imageExporter';
 import type { BundledAssets } from 'app/assets/types';
+import type { BuildConfig } from 'app/buildConfig';
 import type { Catalogue } from 'app/domain/catalogue';
 import { useRequiredContext } from 'app/useRequiredContext';
 
@@ -17,14 +18,6 @@ export interface Adapters {
   readonly community: CommunityAdapters;
   readonly imageExporter: ImageExporter;
   readonly device: Device;
-}
-
-export interface BuildConfig {
-  readonly apiUrl: string;
-  readonly qrUrl: string;
-  /** An e-mail address or an HTTPS URL. Null in a development build that configures none. */
-  readonly feedbackContact: string | null;
-  readonly version: string;
 }
 
 export interface Services {

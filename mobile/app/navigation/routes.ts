@@ -22,7 +22,7 @@ export type StackParams = {
   Plaza: undefined;
   PublicGarden: { readonly memberId: string; readonly nickname: string };
   ComposeShare: { readonly speciesIds?: readonly SpeciesId[] } | undefined;
-  Account: undefined;
+  Account: { readonly mode?: 'signIn' | 'signUp'; readonly returnAfterSignIn?: boolean } | undefined;
   MyShares: undefined;
   BlockedMembers: undefined;
   DeleteAccount: undefined;

@@ -47,6 +47,7 @@ export function Dialog({
         <Button
           variant="secondary"
           label={action ? t('common.cancel') : t('common.close')}
+          disabled={action?.busy}
           onPress={panelProps.onClose}
           style={styles.button}
         />

@@ -14,6 +14,10 @@ export const common: Translation<typeof zh> = {
   openSettings: '端末の設定を開く',
   tabs: { listen: '聴く', garden: '庭', plaza: '広場', settings: '設定' },
   gardenTabWithTotal: '庭、{{total}}種',
+  permissionPrompts: {
+    microphone: '鳥の声を聴くためにマイクを使います。音はこの端末の中だけで識別し、保存も送信もしません。',
+    addPhoto: '作成した画像を写真に追加します。写真を読み取ることはありません。',
+  },
   databaseError: {
     title: '庭を開けませんでした',
     message:

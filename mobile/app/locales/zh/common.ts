@@ -11,6 +11,10 @@ export const common = {
   openSettings: '前往系统设置',
   tabs: { listen: '聆听', garden: '鸟园', plaza: '广场', settings: '设置' },
   gardenTabWithTotal: '鸟园，{{total}} 种',
+  permissionPrompts: {
+    microphone: '鸣枝用麦克风聆听鸟鸣。声音只在本机识别，不保存，不上传。',
+    addPhoto: '鸣枝把你生成的图片添加到相册，不会读取你的照片。',
+  },
   databaseError: {
     title: '暂时打不开鸟园',
     message:

@@ -1,0 +1,99 @@
+// Expo transpiles this file alone; tsx loads the TypeScript modules that it imports.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { isReleaseBuild, LINK_SCHEME, parseBuildConfig } from './app/buildConfig';
+import { common as ja } from './app/locales/ja/common';
+import { common as zh } from './app/locales/zh/common';
+import { PALETTES } from './app/theme/palette';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.songbough';
+const GENERATED_DIRECTORY = './app/assets/generated';
+
+function createSystemStrings({
+  appName,
+  permissionPrompts,
+}: typeof ja): Record<string, Record<string, string>> {
+  return {
+    ios: {
+      CFBundleDisplayName: appName,
+      NSMicrophoneUsageDescription: permissionPrompts.microphone,
+      NSPhotoLibraryAddUsageDescription: permissionPrompts.addPhoto,
+    },
+    android: { app_name: appName },
+  };
+}
+
+const isRelease = isReleaseBuild(process.env);
+// A development build installs beside the release, so it cannot replace a real garden.
+const applicationId = isRelease ? APPLICATION_ID : `${APPLICATION_ID}.dev`;
+
+const config: ExpoConfig = {
+  name: 'Songbough',
+  slug: 'songbough',
+  version,
+  scheme: LINK_SCHEME,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${GENERATED_DIRECTORY}/icon.png`,
+  locales: { 'zh-Hans': createSystemStrings(zh), ja: createSystemStrings(ja) },
+  extra: { buildConfig: parseBuildConfig(process.env, version) },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: { NSPrivacyTracking: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isRelease },
+    },
+  },
+  android: {
+    package: applicationId,
+    // The garden is local: it does not go to the user's cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${GENERATED_DIRECTORY}/adaptive-icon.png`,
+      monochromeImage: `${GENERATED_DIRECTORY}/monochrome-icon.png`,
+      backgroundColor: PALETTES.light.paper,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+    ],
+  },
+  plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: zh.permissionPrompts.microphone, enableBackgroundPlayback: false },
+    ],
+    ['expo-dev-client', { addGeneratedScheme: !isRelease }],
+    [
+      'expo-media-library',
+      {
+        photosPermission: false,
+        savePhotosPermission: zh.permissionPrompts.addPhoto,
+        granularPermissions: [],
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${GENERATED_DIRECTORY}/splash-icon.png`,
+        imageWidth: 180,
+        backgroundColor: PALETTES.light.paper,
+        dark: { backgroundColor: PALETTES.dark.background },
+      },
+    ],
+    [
+      'react-native-audio-api',
+      { iosBackgroundMode: false, androidForegroundService: false, androidPermissions: [] },
+    ],
+  ],
+};
+
+export default config;
