@@ -1,11 +1,11 @@
 import { loadAndCompile, Tensor } from '@litertjs/core';
 
+import type { Classifier } from 'app/recognition/classifier';
+
 import { initializeLiteRt } from './initializeLiteRt';
 
 /** Compiles a TFLite model with one `[1, sampleCount]` input and one float32 output, on one thread. */
-export async function loadNodeClassifier(
-  modelBytes: Uint8Array,
-): Promise<{ classifyWindow(samples: Float32Array): Promise<Float32Array> }> {
+export async function loadNodeClassifier(modelBytes: Uint8Array): Promise<Classifier> {
   await initializeLiteRt();
   const model = await loadAndCompile(modelBytes, { accelerator: 'wasm' });
 
