@@ -15,8 +15,8 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/mobile', '<rootDir>/test/screens'],
-    testMatch: ['**/*.test.ts?(x)'],
+    roots: ['<rootDir>/mobile', '<rootDir>/test'],
+    testMatch: ['<rootDir>/{mobile,test/screens}/**/*.test.ts?(x)', '<rootDir>/test/release/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/mobile/app/__tests__/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest', '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],

@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: { alias: { app: fileURLToPath(new URL('./mobile/app', import.meta.url)) } },
   test: {
     include: ['{contract,model,server,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/screens/**'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -1,19 +1,8 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
-import which from 'which';
+import { findChromium } from './findChromium';
 
 /** Set `PREVIEW_URL` to use a running preview. By default, Playwright exports one and serves it here. */
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8090';
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
-  for (const command of commands) {
-    const executablePath = which.sync(command, { nothrow: true });
-    if (executablePath) return executablePath;
-  }
-  throw new Error(`Chromium was not found (tried ${commands.join(', ')}). Install it, or set CHROMIUM_PATH.`);
-}
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import type { IconName } from 'app/components/common/Icon';
 import { ListRow } from 'app/components/common/ListRow';
 import { Touchable } from 'app/components/common/Touchable';
@@ -17,15 +17,23 @@ interface SwitchRowProps {
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   return (
-    <Touchable role="switch" label={rowProps.label} aria-checked={value} onPress={() => onChange(!value)}>
-      <ListRow
-        {...rowProps}
-        accessory={
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch value={value} trackColor={{ true: palette.success }} />
-          </View>
-        }
+    <View>
+      <View aria-hidden>
+        <ListRow
+          {...rowProps}
+          accessory={
+            <Switch value={value} trackColor={{ false: palette.separator, true: palette.success }} />
+          }
+        />
+      </View>
+      <Touchable
+        role="switch"
+        label={rowProps.label}
+        accessibilityHint={rowProps.description}
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={StyleSheet.absoluteFill}
       />
-    </Touchable>
+    </View>
   );
 }
