@@ -3,6 +3,12 @@ import { z } from 'zod';
 import type { Card } from 'app/domain/card';
 import { normalizeNote } from 'app/domain/note';
 
+// Expo installs this global in Hermes, but only the DOM library, which the app omits, declares it.
+declare const TextDecoder: new (
+  label: 'utf-8',
+  options: { fatal: boolean },
+) => { decode: (bytes: Uint8Array) => string };
+
 export const BACKUP_FORMAT_VERSION = 1;
 
 export const MAX_BACKUP_SIZE_MB = 64;
@@ -22,6 +28,7 @@ export interface Backup {
 export type BackupRefusal =
   | { readonly kind: 'tooLarge' | 'unreadable' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' }
   | { readonly kind: 'newerVersion'; readonly formatVersion: number }
+  | { readonly kind: 'invalidHeader'; readonly field: string }
   /** `cardNumber` is one-based. */
   | { readonly kind: 'invalidCard'; readonly cardNumber: number; readonly field: keyof BackupCard };
 
@@ -37,9 +44,20 @@ export class BackupRefusedError extends Error {
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
+/** Also reads a space for the `T` and an offset without its colon, as other tools write them. */
+const timestampSchema = z
+  .string()
+  .transform((text) =>
+    text
+      .trim()
+      .replace(' ', 'T')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true }));
+
 const cardSchema = z.object({
-  speciesId: z.string().min(1),
-  firstConfirmedAt: z.iso.datetime({ offset: true }),
+  speciesId: z.string().trim().min(1),
+  firstConfirmedAt: timestampSchema,
   confirmCount: z.int32().min(1),
   note: z.string().transform(normalizeNote),
   // A position outside the garden is not an error: the merge assigns a free one.
@@ -83,9 +101,21 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const kind = text.trimStart().startsWith('{') ? 'malformedJson' : 'notBackup';
-    throw new BackupRefusedError({ kind }, { cause });
+    const resemblesBackup = text.trimStart().startsWith('{') || text.includes('"formatVersion"');
+    throw new BackupRefusedError({ kind: resemblesBackup ? 'malformedJson' : 'notBackup' }, { cause });
   }
+}
+
+function classifySchemaError(json: unknown, error: z.ZodError): BackupRefusal {
+  const hasBackupKeys =
+    typeof json === 'object' && json !== null && 'formatVersion' in json && 'cards' in json;
+  if (!hasBackupKeys) return { kind: 'notBackup' };
+
+  const [headerField, cardIndex, cardField] = error.issues[0].path;
+  if (typeof cardIndex !== 'number') return { kind: 'invalidHeader', field: String(headerField) };
+  // A card that is not an object has no field in its issue path.
+  const field = cardSchema.keyof().catch('speciesId').parse(cardField);
+  return { kind: 'invalidCard', cardNumber: cardIndex + 1, field };
 }
 
 /** Validates a whole backup file. Throws `BackupRefusedError` with the first problem. */
@@ -95,20 +125,12 @@ export function parseBackup(bytes: Uint8Array): Backup {
 
   // The version comes first, because a newer format may have any other shape.
   const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
-  if (formatVersion === undefined) throw new BackupRefusedError({ kind: 'notBackup' });
-  if (formatVersion > BACKUP_FORMAT_VERSION)
+  if (formatVersion !== undefined && formatVersion > BACKUP_FORMAT_VERSION) {
     throw new BackupRefusedError({ kind: 'newerVersion', formatVersion });
+  }
 
   const result = backupSchema.safeParse(json);
-  if (result.success) return result.data;
-
-  const [, cardIndex, fieldName] = result.error.issues[0]?.path ?? [];
-  if (typeof cardIndex !== 'number')
-    throw new BackupRefusedError({ kind: 'notBackup' }, { cause: result.error });
-  // A card that is not an object has no field in its issue path.
-  const field = cardSchema.keyof().catch('speciesId').parse(fieldName);
-  throw new BackupRefusedError(
-    { kind: 'invalidCard', cardNumber: cardIndex + 1, field },
-    { cause: result.error },
-  );
+  if (!result.success)
+    throw new BackupRefusedError(classifySchemaError(json, result.error), { cause: result.error });
+  return result.data;
 }

@@ -4,13 +4,16 @@ export const MAX_NOTE_LENGTH = 2000;
 
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 
+/** Not `trimStart`, which would remove the ideographic spaces that indent a Chinese or Japanese paragraph. */
+const LEADING_ASCII_WHITESPACE = /^[ \t\n]+/;
+
 /**
- * Returns `text` as it is stored: empty when blank, with LF line breaks, and without the code units that do
- * not survive SQLite's UTF-8 C strings (NUL and lone surrogates).
+ * Returns `text` as it is stored: trimmed, empty when blank, with LF line breaks, and without the code units
+ * that do not survive SQLite's UTF-8 C strings (NUL and lone surrogates).
  */
 export function normalizeNote(text: string): string {
   const note = text.replaceAll('\0', '').replace(/\r\n?/g, '\n').replace(LONE_SURROGATES, '\ufffd');
-  return isBlank(note) ? '' : note;
+  return isBlank(note) ? '' : note.replace(LEADING_ASCII_WHITESPACE, '').trimEnd();
 }
 
 /**

@@ -24,6 +24,8 @@ function describeImportError(error: unknown, t: TFunction): string {
       return t('backup.refusal.tooLarge', { limit: MAX_BACKUP_SIZE_MB });
     case 'newerVersion':
       return t('backup.refusal.newerVersion', { formatVersion: refusal.formatVersion });
+    case 'invalidHeader':
+      return t('backup.refusal.invalidHeader', { field: refusal.field });
     case 'invalidCard':
       return t('backup.refusal.invalidCard', {
         cardNumber: refusal.cardNumber,

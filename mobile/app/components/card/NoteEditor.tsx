@@ -7,7 +7,7 @@ import { UnsavedNoteGuard } from 'app/components/card/UnsavedNoteGuard';
 import { useNoteDraft } from 'app/components/card/useNoteDraft';
 import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
-import { countExcessCharacters, MAX_NOTE_LENGTH } from 'app/domain/note';
+import { countExcessCharacters, MAX_NOTE_LENGTH, normalizeNote } from 'app/domain/note';
 import type { SpeciesId } from 'app/domain/species';
 import { getNoteStatus, type NoteDraft } from 'app/storage/noteDraft';
 import { MIN_TARGET_SIZE, SPACING } from 'app/theme/metrics';
@@ -37,7 +37,7 @@ function NoteHeader({ draft }: DraftProps): ReactElement {
     <View style={styles.header}>
       <AppText>{t('card.note.label')}</AppText>
       <AppText size="footnote" color={cannotSave ? 'danger' : 'secondaryText'}>
-        {[getStatusLabel(), `${countCharacters(state.text)} / ${MAX_NOTE_LENGTH}`]
+        {[getStatusLabel(), `${countCharacters(normalizeNote(state.text))} / ${MAX_NOTE_LENGTH}`]
           .filter(Boolean)
           .join(' · ')}
       </AppText>
@@ -59,13 +59,13 @@ function NoteBanner({ draft }: DraftProps): ReactElement | null {
       return <Banner tone="danger" message={t('card.note.saveFailed')} action={action} />;
     }
     case 'tooLong': {
-      const excess = countExcessCharacters(state.text, state.savedNote ?? '');
+      const excess = countExcessCharacters(normalizeNote(state.text), state.savedNote ?? '');
       return <Banner tone="danger" message={t('card.note.tooLong', { excess })} />;
     }
     case 'loading':
     case 'pending':
     case 'saved':
-      if (countCharacters(state.text) <= MAX_NOTE_LENGTH) return null;
+      if (countCharacters(normalizeNote(state.text)) <= MAX_NOTE_LENGTH) return null;
       return <Banner message={t('card.note.joinedOverLimit', { limit: MAX_NOTE_LENGTH })} />;
   }
 }

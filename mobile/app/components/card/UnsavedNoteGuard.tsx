@@ -12,9 +12,16 @@ export function UnsavedNoteGuard({ draft }: { readonly draft: NoteDraft }): Reac
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const confirmedAction = useRef<NavigationAction | null>(null);
+  const isSaving = useRef(false);
 
   async function saveAndLeave(action: NavigationAction): Promise<void> {
-    if (await draft.saveText()) navigation.dispatch(action);
+    // The second press of a double tap would close another screen.
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const isSaved = await draft.saveText();
+    isSaving.current = false;
+
+    if (isSaved) navigation.dispatch(action);
     else setBlockedAction(action);
   }
 

@@ -27,8 +27,8 @@ interface ZoomController {
 }
 
 export function createZoomController({ image, viewport, isMotionReduced }: ZoomOptions): ZoomController {
-  const scale = new Animated.Value(1, { useNativeDriver: true });
-  const offset = new Animated.ValueXY({ x: 0, y: 0 }, { useNativeDriver: true });
+  const scale = new Animated.Value(1);
+  const offset = new Animated.ValueXY({ x: 0, y: 0 });
   let transform = IDENTITY_TRANSFORM;
 
   function setTransform(target: ZoomTransform): void {

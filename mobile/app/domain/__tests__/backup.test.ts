@@ -33,6 +33,8 @@ test.each([
   ['a byte-order mark', `\ufeff${BACKUP_TEXT}`],
   ['CRLF line endings', BACKUP_TEXT.replaceAll('\n', '\r\n')],
   ['tab indentation', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t')],
+  ['a space in a date', BACKUP_TEXT.replace('03T06', '03 06')],
+  ['an offset without a colon', BACKUP_TEXT.replace('+08:00', '+0800')],
   ['no white space', createText([CARD])],
   ['unknown fields', createText([{ ...CARD, unlocked: true, source: 'mic' }])],
   ['CRLF and NUL in a note', createText([{ ...CARD, note: '清晨\r\n池塘\0边🐦' }])],
@@ -48,6 +50,7 @@ test.each([
   ['an empty file', '', 'empty'],
   ['a file of white space', '\ufeff \r\n', 'empty'],
   ['a truncated file', BACKUP_TEXT.slice(0, 100), 'malformedJson'],
+  ['a backup after a comment', `// garden\n${BACKUP_TEXT}`, 'malformedJson'],
   ['plain text', '白头鹎,3', 'notBackup'],
   ["another app's JSON", '{"version":1,"birds":[]}', 'notBackup'],
   ['a JSON array', '[]', 'notBackup'],
@@ -90,6 +93,11 @@ test.each([
     cardNumber: 2,
     field,
   });
+});
+
+test('the refusal names an invalid header field', () => {
+  const text = BACKUP_TEXT.replace('"formatVersion": 1', '"formatVersion": "1"');
+  expect(getRefusal(text)).toEqual({ kind: 'invalidHeader', field: 'formatVersion' });
 });
 
 test('a card that is not an object is refused', () => {

@@ -43,6 +43,7 @@ export const backup: Translation<typeof zh> = {
     notBackup: 'このアプリのバックアップではありません。バックアップの名前は songbough-backup で始まります。',
     newerVersion:
       '新しいバージョンで作られたバックアップです（形式{{formatVersion}}）。先にアプリを更新してください。',
+    invalidHeader: 'ファイルの {{field}} がないか、正しくありません。',
     invalidCard: '{{cardNumber}}枚目のカードの「{{field}}」がないか、正しくありません。',
   },
   fields: {

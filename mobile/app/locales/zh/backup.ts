@@ -36,6 +36,7 @@ export const backup = {
     malformedJson: '文件不完整或已损坏。请重新下载或重新导出。',
     notBackup: '这不是鸣枝的备份文件。备份的文件名以 songbough-backup 开头。',
     newerVersion: '这份备份来自更新版本的鸣枝（格式 {{formatVersion}}）。请先更新应用。',
+    invalidHeader: '文件中的 {{field}} 字段缺失或无效。',
     invalidCard: '文件中第 {{cardNumber}} 张鸟卡的“{{field}}”缺失或无效。',
   },
   fields: {

@@ -90,7 +90,7 @@ describe('records', () => {
     ['a paragraph inside a longer one is kept', '没有看到', '看到', '没有看到\n\n看到'],
     ['new paragraphs keep their layout', '甲', '　　乙\n\n丙', '甲\n\n　　乙\n\n丙'],
     ['an empty imported note changes nothing', '甲', '', '甲'],
-    ['an empty local note takes the imported one whole', '', '啾\n啾\n', '啾\n啾\n'],
+    ['an empty local note takes the imported one whole', '', '啾\n啾', '啾\n啾'],
   ])('%s', async (_name, local, imported, expected) => {
     expect((await mergeBulbul({ note: local }, { note: imported }))?.note).toBe(expected);
   });

@@ -60,7 +60,8 @@ describe('moveCard', () => {
 describe('saveNote', () => {
   test.each([
     ['SQL and markup as text', "'); DROP TABLE cards; -- <b>%</b>", "'); DROP TABLE cards; -- <b>%</b>"],
-    ['indentation and blank lines', '　　清晨\n\n  傍晚\n', '　　清晨\n\n  傍晚\n'],
+    ['indentation and blank lines', '　　清晨\n\n  傍晚', '　　清晨\n\n  傍晚'],
+    ['text without its outer white space', '\n 清晨 \n', '清晨'],
     ['blank text as empty', ' \n　', ''],
     ['2,000 code points outside the basic plane', '𩾌'.repeat(2000), '𩾌'.repeat(2000)],
   ])('stores %s', async (_name, text, expected) => {
