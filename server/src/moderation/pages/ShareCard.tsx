@@ -44,7 +44,7 @@ export function ShareCard({ share, birdNames, section, reports, children }: Shar
           className="text-button removal-link"
           href={buildPath(`members/${share.memberId}/removal`, { section })}
         >
-          {strings.actions.remove_member}…
+          {strings.actions.remove_member}
         </a>
         <div className="decisions">{children}</div>
       </footer>

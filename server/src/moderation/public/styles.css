@@ -76,6 +76,11 @@ ol {
 h1 {
   font: 600 1.5rem/1.42 var(--serif);
 }
+h1,
+.empty-state {
+  text-wrap: balance;
+  word-break: auto-phrase;
+}
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
@@ -285,6 +290,9 @@ label input:focus-visible {
 
 /* Sections */
 
+.section-heading h1 {
+  margin-bottom: 4px;
+}
 .section-heading p,
 .empty-state p,
 p.list-end {
@@ -400,10 +408,11 @@ p.list-end {
   flex-wrap: wrap;
   align-items: center;
   gap: 0 8px;
-  padding: 8px 16px 8px 8px;
+  padding: 8px 16px;
   background: var(--fill);
 }
 .removal-link {
+  margin-inline-start: -8px;
   color: var(--secondary-text);
 }
 .decisions {
