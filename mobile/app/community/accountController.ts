@@ -89,7 +89,7 @@ export function createAccountController(
     activeToken = null;
     store.setState({ session: null, sessionEnd: { reason, isAcknowledged: false } });
 
-    // The session is over whatever the storage answers. The next launch repeats a cleanup that failed.
+    // A storage error must not hide that the session ended. A token left behind gets a 401 and ends here again.
     await Promise.allSettled([
       updateCredentials(() => ({ session: null })),
       session.cache.purge(),

@@ -25,16 +25,6 @@ interface Dependencies {
   readonly drafts: DraftStore;
 }
 
-/** Awaits `write`. When it fails with an unknown outcome, it counts as applied if `isApplied` confirms it. */
-async function confirmWrite(write: Promise<void>, isApplied: () => Promise<boolean>): Promise<void> {
-  try {
-    await write;
-  } catch (error) {
-    const isConfirmed = isOutcomeUnknown(error) && (await isApplied().catch(() => false));
-    if (!isConfirmed) throw error;
-  }
-}
-
 export function createMemberActions({
   ownMemberId,
   send,
@@ -47,6 +37,19 @@ export function createMemberActions({
     await queryClient.cancelQueries();
     update();
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+
+  /** Awaits `write`. When it fails with an unknown outcome, it counts as applied if `isApplied` confirms it. */
+  async function confirmWrite(write: Promise<void>, isApplied: () => Promise<boolean>): Promise<void> {
+    try {
+      await write;
+    } catch (error) {
+      if (!isOutcomeUnknown(error)) throw error;
+      if (await isApplied().catch(() => false)) return;
+      // The write may still have been applied, so no cached page can count as fresh.
+      await queryClient.invalidateQueries({ refetchType: 'none' });
+      throw error;
+    }
   }
 
   function resetPublicGarden(memberId: string): void {

@@ -53,7 +53,7 @@ function BlockedMemberList(): ReactElement {
       {memberToUnblock && (
         <ActionDialog
           title={t('account.unblock.title')}
-          confirmLabel={t('account.unblock.action')}
+          confirmLabel={t('account.unblock.confirm')}
           successMessage={t('account.unblock.done')}
           unconfirmedMessage={t('account.unblock.unconfirmed')}
           onConfirm={() => actions.unblockMember(memberToUnblock.id)}

@@ -36,7 +36,7 @@ export const FeedCard = memo(function FeedCard({
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View collapsable={false}>
+      <View>
         <ShareCard
           share={share}
           header={

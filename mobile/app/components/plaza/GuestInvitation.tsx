@@ -1,18 +1,45 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'app/components/common/Button';
 import { EmptyState } from 'app/components/common/EmptyState';
 import { ScrollContent } from 'app/components/common/ScrollContent';
-import { BirdGallery } from 'app/components/plaza/BirdGallery';
+import { GardenScene } from 'app/components/garden/scene/GardenScene';
+import { useMeasuredSize } from 'app/components/drawing/useMeasuredSize';
 import { OfflineBanner } from 'app/components/plaza/OfflineBanner';
 import { useStackNavigation } from 'app/navigation/routes';
+import { useServices } from 'app/services';
 import { SPACING } from 'app/theme/metrics';
 
-const BIRDS = ['Tarsiger cyanurus', 'Upupa epops', 'Alcedo atthis'].map((name) => ({
-  commonName: name,
-  scientificName: name,
-}));
+const PICTURED_SPECIES_IDS = ['tarsiger-cyanurus', 'upupa-epops', 'alcedo-atthis'];
+
+function InvitationScene(): ReactElement {
+  const navigation = useStackNavigation();
+  const { catalogue } = useServices();
+  const [size, updateSize] = useMeasuredSize();
+  const birds = useMemo(
+    () =>
+      PICTURED_SPECIES_IDS.flatMap((speciesId) => catalogue.findSpecies(speciesId) ?? []).map(
+        (species, slot) => ({ species, slot }),
+      ),
+    [catalogue],
+  );
+
+  return (
+    <View style={styles.scene} onLayout={updateSize}>
+      <View style={StyleSheet.absoluteFill}>
+        {size && (
+          <GardenScene
+            birds={birds}
+            pageIndex={1}
+            size={size}
+            onPressBird={(species) => navigation.navigate('CardDetail', { speciesId: species.id })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
 
 export function GuestInvitation(): ReactElement {
   const { t } = useTranslation();
@@ -26,24 +53,32 @@ export function GuestInvitation(): ReactElement {
     <>
       <OfflineBanner />
       <ScrollContent>
-        <BirdGallery birds={BIRDS} />
-        <EmptyState title={t('plaza.invitation.title')} message={t('plaza.invitation.message')}>
-          <View style={styles.buttons}>
-            <Button
-              variant="secondary"
-              label={t('account.signIn')}
-              onPress={() => openAccount('signIn')}
-              style={styles.button}
-            />
-            <Button label={t('account.signUp')} onPress={() => openAccount('signUp')} style={styles.button} />
-          </View>
-        </EmptyState>
+        <InvitationScene />
+        <View style={styles.invitation}>
+          <EmptyState title={t('plaza.invitation.title')} message={t('plaza.invitation.message')}>
+            <View style={styles.buttons}>
+              <Button
+                variant="secondary"
+                label={t('account.signIn')}
+                onPress={() => openAccount('signIn')}
+                style={styles.button}
+              />
+              <Button
+                label={t('account.signUp')}
+                onPress={() => openAccount('signUp')}
+                style={styles.button}
+              />
+            </View>
+          </EmptyState>
+        </View>
       </ScrollContent>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  scene: { flexGrow: 1, minHeight: 220 },
+  invitation: { marginBottom: -SPACING.xl },
   buttons: {
     width: '100%',
     maxWidth: 360,

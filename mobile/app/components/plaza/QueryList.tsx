@@ -36,7 +36,10 @@ export function QueryList<Item extends { readonly id: string }>({
   const { isPending: isRefreshing, runAction } = useAction();
   const [isAtTop, setIsAtTop] = useState(true);
   const refreshControl = (
-    <RefreshControl refreshing={isRefreshing} onRefresh={() => void runAction(query.refresh)} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={isOnline ? () => void runAction(query.refresh) : undefined}
+    />
   );
 
   const footer = (

@@ -64,6 +64,7 @@ export const account: Translation<typeof zh> = {
     action: '解除',
     actionWithNickname: '{{nickname}}さんのブロックを解除',
     title: 'ブロックを解除しますか？',
+    confirm: '解除する',
     showsShares: 'この人の投稿と公開の庭がまた表示されます',
     isSilent: '相手には通知されません',
     keepsReports: 'これまでの通報は取り消されません',

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { LIMITS } from '@songbough/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCommunity } from 'app/community/CommunityProvider';
 import { Banner } from 'app/components/common/Banner';
 import { ContentColumn } from 'app/components/common/ContentColumn';
@@ -13,6 +14,7 @@ import { CardOption } from 'app/components/plaza/compose/CardOption';
 import { buildSearchText, normalizeSearchKey } from 'app/domain/searchText';
 import type { Species, SpeciesId } from 'app/domain/species';
 import { useServices } from 'app/services';
+import { SPACING } from 'app/theme/metrics';
 
 interface CardPickerProps {
   readonly selectedIds: readonly SpeciesId[];
@@ -27,19 +29,23 @@ export function CardPicker({ selectedIds, onToggle }: CardPickerProps): ReactEle
   const [initialIds] = useState(selectedIds);
   const [searchKey, setSearchKey] = useState('');
 
-  const searchIndex = useMemo(
+  const allSpecies = useMemo(
     () =>
       [
         ...shareableSpeciesIds.filter((speciesId) => initialIds.includes(speciesId)),
         ...shareableSpeciesIds.filter((speciesId) => !initialIds.includes(speciesId)),
-      ]
-        .map(catalogue.getSpecies)
-        .map((species) => ({ species, searchText: buildSearchText(species) })),
+      ].map(catalogue.getSpecies),
     [catalogue, initialIds, shareableSpeciesIds],
   );
+  const isSearching = searchKey !== '';
+  const searchTexts = useMemo(
+    () => (isSearching ? allSpecies.map(buildSearchText) : null),
+    [allSpecies, isSearching],
+  );
   const matchingSpecies = useMemo(
-    () => searchIndex.filter((entry) => entry.searchText.includes(searchKey)).map((entry) => entry.species),
-    [searchIndex, searchKey],
+    () =>
+      searchTexts ? allSpecies.filter((_, index) => searchTexts[index].includes(searchKey)) : allSpecies,
+    [allSpecies, searchKey, searchTexts],
   );
 
   const isAtLimit = selectedIds.length >= LIMITS.birdsPerShare;
@@ -62,11 +68,11 @@ export function CardPicker({ selectedIds, onToggle }: CardPickerProps): ReactEle
 
   return (
     <>
-      <ContentColumn>
+      <ContentColumn style={styles.search}>
         <SearchField
           label={t('plaza.compose.search')}
           placeholder={t('plaza.compose.search')}
-          hasText={searchKey !== ''}
+          hasText={isSearching}
           onChangeText={(text) => setSearchKey(normalizeSearchKey(text))}
         />
       </ContentColumn>
@@ -87,3 +93,5 @@ export function CardPicker({ selectedIds, onToggle }: CardPickerProps): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm } });

@@ -1,4 +1,4 @@
-import { countCharacters, LIMITS, normalizeText } from '@songbough/contract';
+import { countCharacters, LIMITS, normalizeText, type Bird } from '@songbough/contract';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ import { BAR_MAX_FONT_SCALE, SPACING } from 'app/theme/metrics';
 interface ShareFormProps {
   readonly requestedSpeciesIds: readonly SpeciesId[] | undefined;
   readonly onDraftReplaced: () => void;
-  readonly onSubmitted: () => void;
+  readonly onSubmitted: (birds: readonly Bird[]) => void;
 }
 
 export function ShareForm({
@@ -48,6 +48,10 @@ export function ShareForm({
   const selectedIds = speciesIds.filter((speciesId) => shareableSpeciesIds.includes(speciesId));
   const selectedSpecies = selectedIds.map(catalogue.getSpecies);
   const hasSelection = selectedIds.length > 0;
+  const birds = selectedSpecies.map((species) => ({
+    commonName: getCommonName(species, language),
+    scientificName: species.scientificName,
+  }));
   const publicText = normalizeText(typedText);
 
   function selectSpecies(newIds: SpeciesId[]): void {
@@ -70,10 +74,6 @@ export function ShareForm({
   }
 
   async function submitShare(): Promise<void> {
-    const birds = selectedSpecies.map((species) => ({
-      commonName: getCommonName(species, language),
-      scientificName: species.scientificName,
-    }));
     await actions.submitShare({ birds, publicText });
     onRulesAccepted(RULES_VERSION);
   }
@@ -150,7 +150,7 @@ export function ShareForm({
       {isRulesSheetOpen && (
         <RulesSheet
           onSubmit={submitShare}
-          onDismiss={(isSubmitted) => (isSubmitted ? onSubmitted() : setIsRulesSheetOpen(false))}
+          onDismiss={(isSubmitted) => (isSubmitted ? onSubmitted(birds) : setIsRulesSheetOpen(false))}
         />
       )}
     </>

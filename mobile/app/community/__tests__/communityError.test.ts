@@ -1,0 +1,16 @@
+import { ERROR_CODES, ISSUE_CODES } from '@songbough/contract';
+import { CLIENT_ERROR_CODES } from 'app/community/communityError';
+import { LANGUAGES } from 'app/domain/language';
+import { RESOURCES } from 'app/locales/resources';
+
+describe.each(LANGUAGES)('in %s', (language) => {
+  const { errors, issues } = RESOURCES[language].account;
+
+  it('translates every error code', () => {
+    expect(Object.keys(errors).sort()).toEqual([...ERROR_CODES, ...CLIENT_ERROR_CODES].sort());
+  });
+
+  it('translates every issue code', () => {
+    expect(Object.keys(issues)).toEqual(expect.arrayContaining([...ISSUE_CODES]));
+  });
+});

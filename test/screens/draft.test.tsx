@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
+import { createCommunity, type Community } from './support/community';
+import { compose, getComposeOptions, submitShare, typePublicText } from './support/compose';
+import { goBack, pressButton, pressControl, signIn, signOut, zh } from './support/interactions';
+
+jest.useFakeTimers();
+
+let community: Community;
+
+const TEXT = 'unsent text';
+
+beforeEach(async () => {
+  community = createCommunity();
+  await community.launchAsViewer(getComposeOptions([BULBUL.id]));
+  await typePublicText(TEXT);
+});
+
+function expectDraftShown(species = BULBUL) {
+  expect(screen.getByLabelText(compose.publicText)).toHaveDisplayValue(TEXT);
+  expect(screen.getByText(species.scientificName)).toBeVisible();
+}
+
+async function submitWithExpiredToken() {
+  community.server.store.revokeToken(community.viewer.token);
+  await submitShare();
+}
+
+it('survives leaving the screen', async () => {
+  await goBack();
+  await pressButton(zh.plaza.shareBirds);
+  expectDraftShown();
+});
+
+it.each([500, 429, 'timeout', 'network'] as const)('survives a %s and a restart', async (failure) => {
+  community.server.injectFault('POST /shares', { failure });
+  await submitShare();
+  expect(screen.getByRole('alert')).toHaveTextContent(/草稿已保留/);
+  await community.restartApp(getComposeOptions());
+  expectDraftShown();
+});
+
+it('can be sent by the retry button after being offline', async () => {
+  await community.setOnline(false);
+  await submitShare();
+  await community.setOnline(true);
+  await pressButton(zh.common.retry);
+  expect(community.getRequests('POST /shares')).toMatchObject([{ body: { publicText: TEXT } }]);
+});
+
+it('keeps its text when another card is shared', async () => {
+  await community.restartApp(getComposeOptions([KINGFISHER.id]));
+  expectDraftShown(KINGFISHER);
+});
+
+it('survives a 401 and the sign-in that follows', async () => {
+  await pressControl('radio', compose.birdsStep);
+  await pressControl('checkbox', '普通翠鸟');
+  await pressButton(compose.next);
+  await submitWithExpiredToken();
+  await signIn('viewer');
+  expectDraftShown(KINGFISHER);
+});
+
+it('does not pass to another member who signs in after a 401', async () => {
+  await submitWithExpiredToken();
+  await signIn('author');
+  expect(screen.getByText('已选 0 / 30')).toBeVisible();
+  await pressControl('radio', compose.textStep);
+  expect(screen.getByLabelText(compose.publicText)).toHaveDisplayValue('');
+});
+
+it('is removed once the share is submitted', async () => {
+  await submitShare();
+  expect(community.readDeviceStorage()).not.toContain(TEXT);
+});
+
+it('is removed by signing out', async () => {
+  await community.restartApp({ routes: [{ name: 'Account' }] });
+  await signOut();
+  expect(community.readDeviceStorage()).not.toContain(TEXT);
+});
+
+it('is removed when a second device has deleted the account', async () => {
+  community.server.store.deleteMember(community.viewer.member.id);
+  await submitShare();
+  expect(screen.getByText(zh.account.sessionEnd.accountDeleted)).toBeVisible();
+  expect(community.readDeviceStorage()).toBe('[]');
+});
+
+it('warns when the device cannot store it', async () => {
+  jest.spyOn(community.adapters.plainStorage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+  await typePublicText('more text');
+  expect(screen.getByRole('alert')).toHaveTextContent(compose.draftNotSaved);
+});
+
+it('is cleared from an open form once another tab has submitted it', async () => {
+  await pressControl('tab', /^鸟园/);
+  await pressButton(zh.garden.share.title);
+  await pressButton(zh.garden.share.plaza);
+  await submitShare();
+  await pressControl('tab', zh.common.tabs.plaza);
+  expect(screen.getByText('已选 0 / 30')).toBeVisible();
+});

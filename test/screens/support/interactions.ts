@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RESOURCES } from 'app/locales/resources';
+import { FAKE_PASSWORD } from '../../fake/createFakeServer';
+import { flushTasks } from './community';
+
+export const { zh, ja } = RESOURCES;
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushTasks();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+/** Presses twice before React can render, as a double tap does on a busy phone. */
+export async function doublePressButton(name: string | RegExp) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushTasks();
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushTasks();
+}
+
+export async function signIn(username: string, password = FAKE_PASSWORD) {
+  await typeText(zh.account.fields.username, username);
+  await typeText(zh.account.fields.password, password);
+  await pressButton(zh.account.signIn);
+}
+
+export async function signOut() {
+  await pressButton(zh.account.signOut.action);
+  await pressButton(zh.account.signOut.confirm);
+}
+
+export function goBack() {
+  return pressButton(zh.common.back);
+}
