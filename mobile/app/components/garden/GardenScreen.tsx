@@ -31,19 +31,24 @@ export function GardenScreen(props: ScreenProps<'Garden'>): ReactElement {
   const language = useLanguage();
   const summary = useGardenSummary();
   const [requestedPageIndex, showPage] = useState(0);
-  const arrivingSpeciesIds = useArrivals(showPage);
+  const arrivals = useArrivals(showPage);
   const { movingSpecies, hasFailed, startMove, endMove, moveTo } = useCardMove(props, showPage);
 
   const moveInstruction =
     movingSpecies && t('garden.move.instruction', { name: getCommonName(movingSpecies, language) });
   useAnnouncement(moveInstruction);
 
+  function turnToPage(pageIndex: number): void {
+    arrivals.endArrivals();
+    showPage(pageIndex);
+  }
+
   // A card can be moved to a new page after the last one.
   const pageCount = Math.min(summary.pageCount + (movingSpecies ? 1 : 0), MAX_GARDEN_PAGE_COUNT);
   const position = {
     pageCount,
     pageIndex: Math.min(requestedPageIndex, pageCount - 1),
-    onPageChange: showPage,
+    onPageChange: turnToPage,
   };
   const isEmpty = summary.cardCount === 0;
 
@@ -54,7 +59,7 @@ export function GardenScreen(props: ScreenProps<'Garden'>): ReactElement {
       <GardenPage
         pageIndex={gardenPage}
         size={size}
-        arrivingSpeciesIds={arrivingSpeciesIds}
+        arrivals={arrivals}
         move={movingSpecies ? { speciesId: movingSpecies.id, onSelectSlot: selectSlot } : undefined}
         onPressBird={(species) => navigation.navigate('CardDetail', { speciesId: species.id })}
         onStartMove={startMove}
@@ -75,14 +80,16 @@ export function GardenScreen(props: ScreenProps<'Garden'>): ReactElement {
         />
       }
       footer={
-        <ActionStrip>
-          <PageArrows {...position} />
-          {movingSpecies ? (
-            <StripButton icon="close" label={t('common.cancel')} onPress={endMove} />
-          ) : (
-            <SharePageButton gardenPage={position.pageIndex} />
-          )}
-        </ActionStrip>
+        !isEmpty && (
+          <ActionStrip>
+            <PageArrows {...position} />
+            {movingSpecies ? (
+              <StripButton icon="close" label={t('common.cancel')} onPress={endMove} />
+            ) : (
+              <SharePageButton gardenPage={position.pageIndex} />
+            )}
+          </ActionStrip>
+        )
       }
     >
       {hasFailed && <Banner tone="danger" message={t('garden.move.failed')} />}

@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-import { centerRect } from 'app/components/drawing/plane';
-import { paintBackdrop } from 'app/components/garden/painting/backdrop';
+import { memo, type ReactElement } from 'react';
+import { paintBirdPlate } from 'app/components/garden/painting/paintPlate';
 import { LabelPlate } from 'app/components/garden/scene/LabelPlate';
 import { Painting } from 'app/components/garden/scene/Painting';
 import type { PictureProps } from 'app/components/image/PrintEditor';
@@ -10,14 +9,16 @@ import { findIllustration } from 'app/components/species/findIllustration';
 import type { Species } from 'app/domain/species';
 import { useServices } from 'app/services';
 
-const IMAGE_FRACTION = 0.8;
+interface BirdPictureProps extends PictureProps {
+  readonly species: Species;
+}
 
-export function BirdPicture({
+export const BirdPicture = memo(function BirdPicture({
   species,
   format,
   scale,
   imageListener,
-}: PictureProps & { readonly species: Species }): ReactElement {
+}: BirdPictureProps): ReactElement {
   const illustration = findIllustration(useServices().assets, species);
   const { width, height } = getPictureRect(format);
   if (!illustration) {
@@ -26,17 +27,10 @@ export function BirdPicture({
     );
   }
 
-  const center = { x: width / 2, y: height / 2 };
-  const frame = centerRect({ width: IMAGE_FRACTION * width, height: IMAGE_FRACTION * height }, center);
-  const moon = { x: center.x, y: 0.46 * height, radius: 0.38 * Math.min(width, height) };
+  const { layers, frame } = paintBirdPlate(illustration.detail, { seed: species.classIndex, width, height });
   return (
     <>
-      <Painting
-        layers={paintBackdrop({ width, height }, moon, species.classIndex)}
-        width={width}
-        height={height}
-        scale={scale}
-      />
+      <Painting layers={layers} width={width} height={height} scale={scale} />
       <PrintImage
         speciesId={species.id}
         illustration={illustration}
@@ -46,4 +40,4 @@ export function BirdPicture({
       />
     </>
   );
-}
+});

@@ -116,6 +116,7 @@ export function PrintEditor({
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PrintPreview
           label={t('image.preview', { title })}
+          isLoading={loading.status === 'loading'}
           printSize={{ width: PRINT_SIZES[format].width * scale, height: PRINT_SIZES[format].height * scale }}
         >
           <Print

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getFrameStyle } from 'app/components/drawing/frameStyle';
 import { centerRect, type Size } from 'app/components/drawing/plane';
 import { useMeasuredSize } from 'app/components/drawing/useMeasuredSize';
+import { PRINT_PALETTE } from 'app/components/image/printLayout';
 import { SPACING } from 'app/theme/metrics';
 import { createThemedStyles } from 'app/theme/useTheme';
 
@@ -12,11 +13,12 @@ interface PrintPreviewProps {
   readonly label: string;
   /** The print's size in points, which may exceed the screen. */
   readonly printSize: Size;
+  readonly isLoading: boolean;
   readonly children: ReactNode;
 }
 
 /** Fits the print to the available space by a transform, so that the exported view keeps its full resolution. */
-export function PrintPreview({ label, printSize, children }: PrintPreviewProps): ReactElement {
+export function PrintPreview({ label, printSize, isLoading, children }: PrintPreviewProps): ReactElement {
   const styles = useStyles();
   const [size, updateSize] = useMeasuredSize();
 
@@ -39,8 +41,15 @@ export function PrintPreview({ label, printSize, children }: PrintPreviewProps):
           accessible
           role="img"
           aria-label={label}
-          style={[getFrameStyle(centerRect(visibleSize, center), 1), styles.outline]}
-        />
+          style={[
+            getFrameStyle(centerRect(visibleSize, center), 1),
+            styles.outline,
+            isLoading && styles.loading,
+          ]}
+          aria-busy={isLoading}
+        >
+          {isLoading && <ActivityIndicator aria-hidden color={PRINT_PALETTE.ink} />}
+        </View>
       </>
     );
   }
@@ -54,5 +63,6 @@ export function PrintPreview({ label, printSize, children }: PrintPreviewProps):
 
 const useStyles = createThemedStyles((palette) => ({
   preview: { flexGrow: 1, minHeight: MIN_PREVIEW_HEIGHT, overflow: 'hidden', backgroundColor: palette.fill },
+  loading: { justifyContent: 'center', backgroundColor: 'rgba(255, 255, 255, 0.5)' },
   outline: { borderWidth: StyleSheet.hairlineWidth, borderColor: palette.separator },
 }));

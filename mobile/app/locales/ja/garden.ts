@@ -30,7 +30,7 @@ export const garden: Translation<typeof zh> = {
   },
   move: {
     action: '場所を変える',
-    instruction: '{{name}}の移動先を選んでください。鳥を選ぶと入れ替わります。別のページにも移せます。',
+    instruction: '{{name}}の移動先か、入れ替える鳥を選択',
     emptySlot: '{{row}}段目の左から{{column}}番目へ移動',
     swap: '{{name}}と入れ替える',
     keep: '{{name}}を今の場所に残す',

@@ -27,7 +27,7 @@ export const garden = {
   },
   move: {
     action: '移动位置',
-    instruction: '为{{name}}选一个空位，或轻点另一只鸟交换位置。也可以翻页。',
+    instruction: '为{{name}}选个空位，或与另一只鸟交换',
     emptySlot: '移到第 {{row}} 层左起第 {{column}} 个位置',
     swap: '与{{name}}交换位置',
     keep: '让{{name}}留在原位',

@@ -81,3 +81,7 @@ export function sliceLimb(limb: Limb, axis: 'x' | 'y', min: number, max: number)
 export function getLowerEdge(bough: Limb, { left, right }: Span): number {
   return Math.max(...sliceLimb(bough, 'x', left, right).map((point) => point.y + point.radius));
 }
+
+export function getUpperEdge(bough: Limb, { left, right }: Span): number {
+  return Math.min(...sliceLimb(bough, 'x', left, right).map((point) => point.y - point.radius));
+}

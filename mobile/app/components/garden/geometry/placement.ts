@@ -44,12 +44,19 @@ interface BasePlacement {
   readonly missingHeight: number;
 }
 
-export interface BirdPlacement extends BasePlacement {
-  readonly kind: 'bird';
-  readonly caption: Rect & { readonly lines: readonly string[]; readonly fontSize: number };
+export interface CaptionLayout extends Rect {
+  readonly lines: readonly string[];
+  readonly fontSize: number;
+  /** Whether the trunk bends into the caption, and must stay upright further down. */
+  readonly touchesTrunk: boolean;
 }
 
-export interface LabelPlacement extends BasePlacement {
+interface BirdPlacement extends BasePlacement {
+  readonly kind: 'bird';
+  readonly caption: CaptionLayout;
+}
+
+interface LabelPlacement extends BasePlacement {
   readonly kind: 'label';
   readonly label: LabelLayout;
   /** The twig that the label hangs from. Empty when it hangs from the bough itself. */
@@ -60,7 +67,7 @@ export interface LabelPlacement extends BasePlacement {
 
 export type Placement = BirdPlacement | LabelPlacement;
 
-export interface PlacementContext {
+interface PlacementContext {
   readonly perch: Perch;
   readonly trunk: Limb;
   readonly figureSize: number;
@@ -97,22 +104,37 @@ function positionSpan(width: number, context: PlacementContext): Span {
   return { left, right: left + width };
 }
 
-function placeCaption(name: string, frame: Rect, context: PlacementContext): BirdPlacement['caption'] {
-  const { perch, fontSize } = context;
-  const getTop = (span: Span): number =>
-    Math.max(getLowerEdge(perch.bough, span) + GAP, frame.y + frame.height);
+function placeCaption(name: string, frame: Rect, context: PlacementContext): CaptionLayout {
+  const { perch, trunk, fontSize } = context;
+  // A sloping limb reaches a caption from beside it, by up to its radius.
+  const boughRadius = perch.bough[1].radius;
+  const trunkRadius = findLimbPoint(trunk, 'y', perch.uprightBottom).radius;
+  const getTop = ({ left, right }: Span): number =>
+    Math.max(
+      getLowerEdge(perch.bough, { left: left - boughRadius, right: right + boughRadius }) + GAP / 2,
+      frame.y + frame.height,
+    );
   const lineHeight = fontSize * CAPTION_LINE_HEIGHT_EM;
 
   // Each added line reaches further down the trunk, which can narrow the span again.
   for (let lineCount = 1; ; lineCount += 1) {
-    const span = getSpanBesideTrunk(context, frame.y + frame.height, getTop(perch) + lineCount * lineHeight);
-    const lines = breakName(name, (span.right - span.left) / fontSize);
+    const top = frame.y + frame.height;
+    const bottom = getTop(perch) + lineCount * lineHeight + trunkRadius;
+    const uprightSpan = getSpanBesideTrunk(
+      context,
+      Math.min(top, perch.uprightBottom),
+      Math.min(bottom, perch.uprightBottom),
+    );
+    const lines = breakName(name, (uprightSpan.right - uprightSpan.left) / fontSize);
     if (lines.length > lineCount) continue;
 
+    const span = getSpanBesideTrunk(context, top, bottom);
     const width = measureLongestLine(lines) * fontSize;
-    const x = clampValue(frame.x + (frame.width - width) / 2, span.left, span.right - width);
+    const touchesTrunk = bottom > perch.uprightBottom && width > span.right - span.left;
+    const { left, right } = touchesTrunk ? uprightSpan : span;
+    const x = clampValue(frame.x + (frame.width - width) / 2, left, right - width);
     const y = getTop({ left: x, right: x + width });
-    return { x, y, width, height: lines.length * lineHeight, lines, fontSize };
+    return { x, y, width, height: lines.length * lineHeight, lines, fontSize, touchesTrunk };
   }
 }
 
@@ -163,7 +185,7 @@ function createLabelTwig(knot: Point, labelWidth: number, { perch, unit }: Place
     { x: getX(-clearance), y: knot.y + Math.min(0.24 * rise, 13 * unit) },
     { x: getX(-4 * unit), y: knot.y },
     { x: getX(11 * unit), y: knot.y },
-    { x: getX(clearance + 7 * unit), y: knot.y - tipRise * unit },
+    { x: getX((MAX_LABEL_WIDTH / 2 + 3) * unit), y: knot.y - tipRise * unit },
   ];
   return roundCorners(taperLimb(points, Math.min(root.radius, 1.8 * unit), 0.4 * unit));
 }
@@ -176,7 +198,11 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
   const threadLength = THREAD_LENGTH * unit;
 
   // A label has no caption, so a long one hangs past its bough, into the space where the caption would be.
-  const minTop = getCeiling(span) + GAP + 3 * unit + threadLength;
+  const minTop =
+    getCeiling({ left: span.left - 10 * unit, right: span.right + 10 * unit }) +
+    GAP +
+    3 * unit +
+    threadLength;
   const maxHeight = support.y + 0.42 * figureSize - minTop;
   const minHeight = getMinLabelHeight(name, MIN_FONT_SIZE);
   const label = layoutLabel(name, {

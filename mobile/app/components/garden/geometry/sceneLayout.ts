@@ -1,5 +1,5 @@
-import { clampValue, type Size, type Span } from 'app/components/drawing/plane';
-import { getLowerEdge } from 'app/components/garden/geometry/limb';
+import { clampValue, type Rect, type Size, type Span } from 'app/components/drawing/plane';
+import { getLowerEdge, getUpperEdge } from 'app/components/garden/geometry/limb';
 import {
   type Figure,
   getOccupiedRects,
@@ -19,7 +19,7 @@ import { SLOTS_PER_PAGE } from 'app/domain/card';
 /** Leaves five characters a line in the narrowest cell. */
 const MIN_CELL_WIDTH = 66;
 const MIN_ROW_HEIGHT = 84;
-const CELL_ASPECT_RATIO = 0.76;
+const CELL_ASPECT_RATIO = 0.9;
 
 /** The figure size at which `unit` is 1. */
 const BASE_FIGURE_SIZE = 68;
@@ -28,6 +28,13 @@ const BASE_FIGURE_SIZE = 68;
 const DEFAULT_MAX_FIGURE_SIZE = 135;
 
 const VERTICAL_MARGIN = 10;
+
+/** The height that the trunk needs to bend from one row to the next, at a `unit` of 1. */
+const MIN_BEND_HEIGHT = 36;
+
+/** The least that a layout pass adds to a row's height, and to the upright part of its trunk. */
+const HEIGHT_STEP = 2;
+const UPRIGHT_DEPTH_STEP = 12;
 
 export interface SceneOptions extends Size {
   readonly seed: number;
@@ -50,10 +57,12 @@ export interface SceneLayout extends Size, Skeleton, SceneMetrics {
   readonly placements: readonly Placement[];
 }
 
+/** Returns 5 for most phones, portrait tablets and portrait prints, so that they arrange a page alike. */
 function getMaxColumnCount({ width, height }: Size): number {
   const fittingCount = Math.floor((width - 2 * PAGE_MARGIN - TRUNK_GAP) / MIN_CELL_WIDTH);
-  const proportionalCount = Math.round(Math.sqrt((SLOTS_PER_PAGE * width) / (height * CELL_ASPECT_RATIO)));
-  return Math.max(1, Math.min(fittingCount, Math.max(5, proportionalCount)));
+  const rowCount = Math.round(Math.sqrt((SLOTS_PER_PAGE * CELL_ASPECT_RATIO * height) / width));
+  const proportionalCount = Math.ceil(SLOTS_PER_PAGE / clampValue(rowCount, 3, 6));
+  return clampValue(fittingCount, 1, proportionalCount);
 }
 
 function getMetrics(
@@ -61,8 +70,10 @@ function getMetrics(
   grid: SlotGrid,
 ): SceneMetrics {
   const cellWidth = (width - 2 * PAGE_MARGIN - TRUNK_GAP) / grid.columnCount;
-  const rowHeight = Math.max(MIN_ROW_HEIGHT, height / grid.rows.length);
-  const figureSize = Math.min(maxFigureSize, 0.92 * cellWidth, 0.72 * rowHeight);
+  const rowHeight = height / grid.rows.length;
+  // A page that must scroll anyway has no reason to shrink its birds.
+  const heightLimit = rowHeight < MIN_ROW_HEIGHT ? BASE_FIGURE_SIZE : 0.72 * rowHeight;
+  const figureSize = Math.min(maxFigureSize, 0.92 * cellWidth, heightLimit);
   const unit = Math.max(1, figureSize / BASE_FIGURE_SIZE) ** 0.8;
   return { figureSize, unit, fontSize: MIN_FONT_SIZE * unit ** 0.62 };
 }
@@ -80,57 +91,68 @@ function distributeHeight(minHeights: readonly number[], totalHeight: number, ma
   return minHeights.map((minHeight) => Math.max(minHeight, level));
 }
 
-function placeFigures(
-  figures: readonly Figure[],
-  { trunk, perches }: Skeleton,
-  metrics: SceneMetrics,
-  height: number,
-): Placement[] {
-  const placements: Placement[] = [];
-
-  for (const perch of perches) {
-    const figure = figures.find(({ slot }) => slot === perch.slot);
-    if (!figure) continue;
-
-    const getCeiling = ({ left, right }: Span): number =>
-      Math.max(
-        VERTICAL_MARGIN / 2,
-        ...perches
-          .filter(
-            (other) => other.rowIndex === perch.rowIndex - 1 && other.left < right && other.right > left,
-          )
-          .map((other) => getLowerEdge(other.bough, { left, right })),
-        ...placements
-          .flatMap(getOccupiedRects)
-          .filter((rect) => rect.x < right && rect.x + rect.width > left)
-          .map((rect) => rect.y + rect.height),
-      );
-    const isLastRow = perch.rowIndex === perches[perches.length - 1].rowIndex;
-    const floor = isLastRow ? height - VERTICAL_MARGIN : null;
-    placements.push(placeFigure(figure, { ...metrics, perch, trunk, getCeiling, floor }));
-  }
-  return placements;
+/** What a row needs beyond the default. The layout raises these values until every figure fits. */
+interface RowDemand {
+  minHeight: number;
+  uprightDepth: number;
 }
 
-function layoutRows(
-  options: SceneOptions,
-  grid: SlotGrid,
+function getBottom(rects: readonly Rect[], { left, right }: Span): number {
+  return Math.max(
+    0,
+    ...rects.filter(({ x, width }) => x < right && x + width > left).map(({ y, height }) => y + height),
+  );
+}
+
+/** Places the figures row by row, each row under what the rows above occupy. */
+function placeRows(
+  { figures }: SceneOptions,
+  skeleton: Skeleton,
   metrics: SceneMetrics,
-  rowHeights: readonly number[],
-): SceneLayout {
-  const { seed, width, figures } = options;
-  const rowsHeight = rowHeights.reduce((sum, rowHeight) => sum + rowHeight);
-  const height = Math.max(options.height, Math.floor(rowsHeight + 2 * VERTICAL_MARGIN));
+  floor: number,
+): Placement[][] {
+  const { trunk, perches } = skeleton;
+  const rowCount = perches[perches.length - 1].rowIndex + 1;
+  const rows: Placement[][] = [];
 
-  // Spare height goes mostly under the rows, where it shows the trunk.
-  let rowBottom = VERTICAL_MARGIN + 0.4 * (height - rowsHeight - 2 * VERTICAL_MARGIN);
-  const captionHeight = clampValue(0.42 * metrics.figureSize, 34, 60);
-  const rowYs = rowHeights.map((rowHeight) => (rowBottom += rowHeight) - captionHeight);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
+    const rectsAbove = rows.slice(-1).flat().flatMap(getOccupiedRects);
+    const perchesAbove = perches.filter((perch) => perch.rowIndex === rowIndex - 1);
+    const getCeiling = (span: Span): number =>
+      Math.max(
+        VERTICAL_MARGIN / 2,
+        getBottom(rectsAbove, span),
+        ...perchesAbove
+          .filter(({ left, right }) => left < span.right && right > span.left)
+          .map(({ bough }) => getLowerEdge(bough, span)),
+      );
+    const context = { ...metrics, trunk, getCeiling, floor: rowIndex === rowCount - 1 ? floor : null };
 
-  const skeleton = createSkeleton({ seed, width, height, grid, rowYs, unit: metrics.unit });
-  const placements = placeFigures(figures, skeleton, metrics, height);
-  const bottoms = placements.flatMap(getOccupiedRects).map((rect) => rect.y + rect.height + 2);
-  return { ...skeleton, ...metrics, seed, width, height: Math.max(height, ...bottoms), placements };
+    rows.push(
+      perches
+        .filter((perch) => perch.rowIndex === rowIndex)
+        .flatMap((perch) => {
+          const figure = figures.find(({ slot }) => slot === perch.slot);
+          return figure ? [placeFigure(figure, { ...context, perch })] : [];
+        }),
+    );
+  }
+  return rows;
+}
+
+/** Returns how much taller a row must be for its figures to fit and its boughs to clear the row above. */
+function getMissingHeight(rows: readonly Placement[][], rowIndex: number, { perches }: Skeleton): number {
+  const rectsAbove = rows[rowIndex - 1]?.flatMap(getOccupiedRects) ?? [];
+  return Math.max(
+    ...rows[rowIndex].map((placement) => placement.missingHeight),
+    ...perches
+      .filter((perch) => perch.rowIndex === rowIndex)
+      .map((perch) => getBottom(rectsAbove, perch) + VERTICAL_MARGIN - getUpperEdge(perch.bough, perch)),
+  );
+}
+
+function touchesTrunk(placement: Placement): boolean {
+  return placement.kind === 'bird' && placement.caption.touchesTrunk;
 }
 
 /**
@@ -138,25 +160,53 @@ function layoutRows(
  * minimum sizes.
  */
 export function layoutScene(options: SceneOptions): SceneLayout {
-  const { figures, height, minSlotCount = 1 } = options;
+  const { seed, width, figures, minSlotCount = 1 } = options;
   const slotCount = Math.max(minSlotCount, ...figures.map(({ slot }) => slot + 1));
   const grid = createSlotGrid(slotCount, getMaxColumnCount(options));
   const metrics = getMetrics(options, grid);
-  const minRowHeights = grid.rows.map(() => Math.max(MIN_ROW_HEIGHT, 1.15 * metrics.figureSize));
+  const { figureSize, unit } = metrics;
+  const captionHeight = clampValue(0.42 * figureSize, 34, 60);
 
+  const demands = grid.rows.map((): RowDemand => ({
+    minHeight: Math.max(MIN_ROW_HEIGHT, 1.15 * figureSize),
+    uprightDepth: 32 * unit,
+  }));
+  let margins = 2 * VERTICAL_MARGIN;
+
+  // Each pass either fits or raises a demand, and figures have a maximum size, so the loop ends.
   for (;;) {
-    const rowHeights = distributeHeight(
-      minRowHeights,
-      height - 2 * VERTICAL_MARGIN,
-      1.6 * metrics.figureSize,
-    );
-    const layout = layoutRows(options, grid, metrics, rowHeights);
-    const undersized = layout.placements.filter(({ missingHeight }) => missingHeight > 0);
-    if (undersized.length === 0) return layout;
+    const minHeights = demands.map(({ minHeight }) => minHeight);
+    const rowHeights = distributeHeight(minHeights, options.height - margins, 1.6 * figureSize);
+    const contentHeight = rowHeights.reduce((sum, rowHeight) => sum + rowHeight, margins);
+    const height = Math.max(options.height, Math.floor(contentHeight));
 
-    for (const { slot, missingHeight } of undersized) {
-      const rowIndex = grid.rows.findIndex((row) => row.includes(slot));
-      minRowHeights[rowIndex] = Math.max(minRowHeights[rowIndex], rowHeights[rowIndex] + missingHeight + 1);
+    // Spare height goes mostly under the rows, where it shows the trunk.
+    let rowBottom = VERTICAL_MARGIN + 0.4 * (height - contentHeight);
+    const rows = demands.map(({ uprightDepth }, rowIndex) => {
+      rowBottom += rowHeights[rowIndex];
+      return { y: rowBottom - captionHeight, uprightDepth };
+    });
+    const skeleton = createSkeleton({ seed, width, height, grid, rows, unit });
+    const placedRows = placeRows(options, skeleton, metrics, height - VERTICAL_MARGIN);
+    const placements = placedRows.flat();
+
+    const overflow =
+      getBottom(placements.flatMap(getOccupiedRects), { left: 0, right: width }) +
+      VERTICAL_MARGIN / 2 -
+      height;
+    const shortfalls = placedRows.map((_, rowIndex) => {
+      const bendHeight = rowHeights[rowIndex] - (rows[rowIndex - 1]?.uprightDepth ?? 0);
+      return Math.max(getMissingHeight(placedRows, rowIndex, skeleton), MIN_BEND_HEIGHT * unit - bendHeight);
+    });
+    if (overflow <= 0 && Math.max(...shortfalls) <= 0 && !placements.some(touchesTrunk)) {
+      return { ...skeleton, ...metrics, seed, width, height, placements };
     }
+
+    if (overflow > 0) margins += overflow + HEIGHT_STEP;
+    demands.forEach((demand, rowIndex) => {
+      if (shortfalls[rowIndex] > 0)
+        demand.minHeight = rowHeights[rowIndex] + shortfalls[rowIndex] + HEIGHT_STEP;
+      if (placedRows[rowIndex].some(touchesTrunk)) demand.uprightDepth += UPRIGHT_DEPTH_STEP * unit;
+    });
   }
 }

@@ -11,7 +11,7 @@ import type { SlotGrid } from 'app/components/garden/geometry/slotGrid';
 
 export const PAGE_MARGIN = 5;
 
-/** Width of a row that the trunk takes, at a `unit` of 1. */
+/** Typical width that the trunk takes from a row, at a `unit` of 1. */
 export const TRUNK_GAP = 20;
 
 /** The trunk may narrow the cells on one side to this fraction of their mean width. */
@@ -28,6 +28,8 @@ export interface Perch extends Span {
   readonly bough: Limb;
   /** The direction along x in which the bough grows. */
   readonly direction: Direction;
+  /** The y below which the trunk may bend under the perch. */
+  readonly uprightBottom: number;
 }
 
 export interface Skeleton {
@@ -37,17 +39,25 @@ export interface Skeleton {
   readonly perches: readonly Perch[];
 }
 
+interface Row {
+  /** The mean y of the row's boughs. */
+  readonly y: number;
+  /** How far below `y` the trunk stays upright, beside the row's names. */
+  readonly uprightDepth: number;
+}
+
 interface SkeletonOptions extends Size {
   readonly seed: number;
   readonly grid: SlotGrid;
-  /** The mean y of each row's boughs. */
-  readonly rowYs: readonly number[];
+  readonly rows: readonly Row[];
   /** Scale of the tree's details: 1 on a full page, and larger when there are few birds. */
   readonly unit: number;
 }
 
 /** Where the trunk passes through a row. */
-interface Crossing extends Point {
+interface Crossing extends Row {
+  readonly x: number;
+  readonly halfGap: number;
   readonly leftCellCount: number;
 }
 
@@ -66,9 +76,10 @@ function createTrunkCurve({ seed, width, height }: SkeletonOptions): (y: number)
   };
 }
 
-function findCrossing({ x, y }: Point, { seed, width, grid, unit }: SkeletonOptions): Crossing {
+function findCrossing(x: number, row: Row, { seed, width, height, grid, unit }: SkeletonOptions): Crossing {
   const { columnCount, rows } = grid;
-  const inset = PAGE_MARGIN + (TRUNK_GAP * unit) / 2;
+  const halfGap = TRUNK_GAP * unit * interpolateValue(0.28, 0.85, row.y / height);
+  const inset = PAGE_MARGIN + halfGap;
   const minCellWidth =
     ((columnCount === 1 ? MIN_SINGLE_CELL_FRACTION : MIN_CELL_FRACTION) * (width - 2 * inset)) / columnCount;
   const hasOneCell = rows.length * columnCount === 1;
@@ -77,7 +88,7 @@ function findCrossing({ x, y }: Point, { seed, width, grid, unit }: SkeletonOpti
     : clampValue(Math.round((x / width) * columnCount), 0, columnCount);
   const minX = inset + leftCellCount * minCellWidth;
   const maxX = width - inset - (columnCount - leftCellCount) * minCellWidth;
-  return { x: clampValue(x, minX, maxX), y, leftCellCount };
+  return { ...row, x: clampValue(x, minX, maxX), halfGap, leftCellCount };
 }
 
 function createTrunk(crossings: readonly Crossing[], baseX: number, options: SkeletonOptions): Limb {
@@ -88,11 +99,11 @@ function createTrunk(crossings: readonly Crossing[], baseX: number, options: Ske
   const base = { x: baseX, y: height + 40 * unit };
 
   // Two joints per row keep the trunk upright beside the names, and make it zigzag between rows.
-  const joints = crossings.flatMap(({ x, y }, index) => {
-    const lean = clampValue(((crossings[index + 1] ?? base).x - x) * 0.15, -5, 5) + random.drawBetween(-3, 3);
+  const joints = crossings.flatMap(({ x, y, uprightDepth }, index) => {
+    const lean = clampValue(((crossings[index + 1] ?? base).x - x) * 0.15, -4, 4) + random.drawBetween(-2, 2);
     return [
       { x: x - lean * unit, y: y - 12 * unit },
-      { x: x + lean * unit, y: y + 32 * unit },
+      { x: x + lean * unit, y: y + uprightDepth },
     ];
   });
   const lowest = joints[joints.length - 1];
@@ -129,12 +140,12 @@ function createBough(
   tipX: number,
   options: SkeletonOptions,
 ): Limb {
-  const { seed, rowYs, unit } = options;
+  const { seed, rows, unit } = options;
   const random = createRandom(seed, 2, rowIndex, direction);
   // Boughs on one side share a wave, shifted a little per row, so that the space between them stays usable.
   const phase = createRandom(seed, 3, direction).drawBetween(0, 2 * Math.PI) + 0.9 * rowIndex;
-  const slope = interpolateValue(-0.13, 0.02, rowIndex / rowYs.length);
-  const meanY = rowYs[rowIndex] + direction * (seed % 2 === 0 ? -7 : 7) * unit;
+  const slope = interpolateValue(-0.13, 0.02, rowIndex / rows.length);
+  const meanY = rows[rowIndex].y + direction * (seed % 2 === 0 ? -7 : 7) * unit;
 
   const length = Math.abs(tipX - findLimbPoint(trunk, 'y', meanY).x);
   const getY = (distance: number): number =>
@@ -157,12 +168,12 @@ function createBough(
 
 /** Builds the trunk and one or two boughs per row, and divides the boughs among the grid's slots. */
 export function createSkeleton(options: SkeletonOptions): Skeleton {
-  const { grid, rowYs, width, height, unit } = options;
+  const { grid, rows, width, height } = options;
   const getTrunkX = createTrunkCurve(options);
-  const crossings = rowYs.map((y) => findCrossing({ x: getTrunkX(y), y }, options));
+  const crossings = rows.map((row) => findCrossing(getTrunkX(row.y), row, options));
   const trunk = createTrunk(crossings, getTrunkX(height), options);
 
-  const perches = crossings.flatMap(({ x, leftCellCount }, rowIndex) => {
+  const perches = crossings.flatMap(({ x, y, uprightDepth, halfGap, leftCellCount }, rowIndex) => {
     const createPerches = (
       slots: readonly number[],
       { left, right }: Span,
@@ -177,13 +188,13 @@ export function createSkeleton(options: SkeletonOptions): Skeleton {
         columnIndex: grid.rows[rowIndex].indexOf(slot),
         bough,
         direction,
+        uprightBottom: y + 0.6 * uprightDepth,
         left: left + index * cellWidth,
         right: left + (index + 1) * cellWidth,
       }));
     };
 
     const row = grid.rows[rowIndex];
-    const halfGap = (TRUNK_GAP * unit) / 2;
     return [
       ...createPerches(row.slice(0, leftCellCount), { left: PAGE_MARGIN, right: x - halfGap }, -1),
       ...createPerches(row.slice(leftCellCount), { left: x + halfGap, right: width - PAGE_MARGIN }, 1),

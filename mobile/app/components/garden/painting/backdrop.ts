@@ -1,76 +1,81 @@
 import type { Point, Size } from 'app/components/drawing/plane';
 import { createRandom, type Random } from 'app/components/drawing/random';
-import { formatEllipse, formatPolygon, formatPolyline } from 'app/components/drawing/svgPath';
+import { formatEllipse, formatPolygon } from 'app/components/drawing/svgPath';
 import type { Layer } from 'app/components/garden/painting/layer';
 
-const GOLD_COLOR = '#d9b866';
+const GOLD_COLOR = '#d6b25c';
 const MOON_COLOR = '#fffbee';
 const HILL_COLOR = '#6f8f8a';
-const RIDGE_SAMPLE_COUNT = 60;
+const RIDGE_SAMPLE_COUNT = 80;
+const FLECKS_PER_CLOUD = 110;
 
-function outlineHills({ width }: Size, baseY: number, peakHeight: number, random: Random): string {
+export interface Moon extends Point {
+  readonly radius: number;
+}
+
+/** Outlines a range of hills that is highest at `peakX` and sinks into the mist on both sides. */
+function outlineHills(
+  { width }: Size,
+  peakX: number,
+  baseY: number,
+  peakHeight: number,
+  random: Random,
+): string {
   const phases = [0, 1, 2].map(() => random.drawBetween(0, 2 * Math.PI));
   const ridge = Array.from({ length: RIDGE_SAMPLE_COUNT + 1 }, (_, index) => {
     const x = (width * index) / RIDGE_SAMPLE_COUNT;
     const angle = x / peakHeight;
-    const elevation =
-      0.72 +
-      0.2 * Math.sin(phases[0] + 1.5 * angle) -
-      0.2 * Math.abs(Math.sin(phases[1] + 2.3 * angle)) +
-      0.025 * Math.sin(phases[2] + 15 * angle);
-    return { x, y: baseY - peakHeight * elevation };
+    const envelope = Math.exp(-(((x - peakX) / (0.62 * width)) ** 2));
+    const relief =
+      0.76 +
+      0.2 * Math.abs(Math.sin(phases[0] + 3.6 * angle)) +
+      0.07 * Math.sin(phases[1] + 11 * angle) +
+      0.018 * Math.sin(phases[2] + 31 * angle);
+    return { x, y: baseY - peakHeight * envelope * relief };
   });
   return formatPolygon([{ x: 0, y: baseY }, ...ridge, { x: width, y: baseY }]);
 }
 
-/** Traces the centre lines of stepped bands of mist that enter from alternate sides, as on a folding screen. */
-function traceMist({ width, height }: Size, thickness: number, seed: number, random: Random): string {
-  return [0.2, 0.5, 0.76]
-    .flatMap((heightFraction, bandIndex) => {
-      const y = height * (heightFraction + random.drawBetween(-0.04, 0.04));
-      const reach = random.drawBetween(0.3, 0.46);
-      const getX = (fraction: number): number =>
-        width * ((bandIndex + seed) % 2 === 0 ? fraction : 1 - fraction);
-      return [
-        [0, 0.62 * reach],
-        [0, reach],
-        [0.7 * reach, 1.3 * reach],
-      ].map((ends, stepIndex) =>
-        formatPolyline(ends.map((end) => ({ x: getX(end), y: y + 0.9 * thickness * stepIndex }))),
-      );
-    })
+/** Outlines drifts of sprinkled gold leaf that enter from alternate sides, as on a folding screen. */
+function outlineGoldClouds({ width, height }: Size, seed: number, random: Random): string {
+  const extent = Math.min(width, height);
+  return [0.13, 0.46, 0.74]
+    .flatMap((heightFraction, cloudIndex) =>
+      Array.from({ length: FLECKS_PER_CLOUD }, () => {
+        const reach = Math.abs(random.drawBetween(-0.3, 0.3) + random.drawBetween(-0.3, 0.3));
+        const spread = (random.drawBetween(-1, 1) + random.drawBetween(-1, 1)) * (0.07 - 0.09 * reach);
+        const x = Math.round(width * ((cloudIndex + seed) % 2 === 0 ? reach : 1 - reach));
+        const y = Math.round(height * heightFraction + extent * spread);
+        const side = (0.7 + 2.6 * random.drawBetween(0, 1) ** 7).toFixed(1);
+        return `M${x} ${y}l${side} .4l-.4 ${side}l-${side} -.4Z`;
+      }),
+    )
     .join('');
 }
 
-export function paintBackdrop(size: Size, moon: Point & { readonly radius: number }, seed: number): Layer[] {
+/** Paints the silk ground, the moon, distant hills and gold clouds. Odd seeds mirror the composition. */
+export function paintBackdrop(size: Size, moon: Moon, seed: number): Layer[] {
   const { width, height } = size;
   const random = createRandom(seed, 30);
   const extent = Math.min(width, height);
-  const mistThickness = 0.04 * extent;
+  const getX = (fraction: number): number => width * (seed % 2 === 0 ? fraction : 1 - fraction);
+  const hillStyle = { fill: HILL_COLOR, fades: true };
 
   return [
-    { name: 'silk', path: `M0 0H${width}V${height}H0Z`, fill: GOLD_COLOR, opacity: 0.16 },
-    { name: 'moon', path: formatEllipse(moon, moon.radius), fill: MOON_COLOR, opacity: 0.8 },
+    { name: 'silk', path: `M0 0H${width}V${height}H0Z`, fill: GOLD_COLOR, opacity: 0.15 },
+    { name: 'moon', path: formatEllipse(moon, moon.radius), fill: MOON_COLOR, opacity: 0.75 },
     {
       name: 'farHills',
-      path: outlineHills(size, height - 0.05 * extent, 0.36 * extent, random),
-      fill: HILL_COLOR,
-      opacity: 0.26,
-      fades: true,
+      path: outlineHills(size, getX(0.95), height - 0.06 * extent, 0.3 * extent, random),
+      opacity: 0.24,
+      ...hillStyle,
     },
     {
       name: 'nearHills',
-      path: outlineHills(size, height + 0.04 * extent, 0.27 * extent, random),
-      fill: HILL_COLOR,
+      path: outlineHills(size, getX(0.45), height + 0.02 * extent, 0.2 * extent, random),
       opacity: 0.34,
-      fades: true,
+      ...hillStyle,
     },
-    {
-      name: 'mist',
-      path: traceMist(size, mistThickness, seed, random),
-      stroke: GOLD_COLOR,
-      strokeWidth: mistThickness,
-      opacity: 0.17,
-    },
+    { name: 'goldClouds', path: outlineGoldClouds(size, seed, random), fill: GOLD_COLOR, opacity: 0.65 },
   ];
 }

@@ -11,22 +11,28 @@ import {
   traceStamens,
 } from 'app/components/garden/painting/foliageShapes';
 import type { Layer } from 'app/components/garden/painting/layer';
-import { type GrowthSpace, isClear, sampleLimb } from 'app/components/garden/painting/twigs';
+import {
+  findNearbyObstacles,
+  type GrowthSpace,
+  isClear,
+  sampleLimb,
+} from 'app/components/garden/painting/twigs';
 import { SLOTS_PER_PAGE } from 'app/domain/card';
 
 /** Pink plum, pear, red plum, wintersweet and redbud. Pages take them in turn. */
 const TREE_COLORS = [
-  { petal: '#f8dcdc', deepPetal: '#efb3b8', accent: '#bd5163', leaf: '#6f9468', youngLeaf: '#a9b974' },
-  { petal: '#fffdf6', deepPetal: '#f9f0e4', accent: '#a08468', leaf: '#5c8a76', youngLeaf: '#94b58c' },
+  { petal: '#fbe6e3', deepPetal: '#f2bfc0', accent: '#bd5163', leaf: '#7b9a72', youngLeaf: '#b1bb80' },
+  { petal: '#fffdf6', deepPetal: '#f9f0e4', accent: '#a08468', leaf: '#6f9682', youngLeaf: '#94b58c' },
   { petal: '#ec9c98', deepPetal: '#d9665f', accent: '#962c2e', leaf: '#78905c', youngLeaf: '#b7b06c' },
-  { petal: '#f9e7a4', deepPetal: '#f1cd66', accent: '#a56c28', leaf: '#62865f', youngLeaf: '#9db477' },
+  { petal: '#f9e7a4', deepPetal: '#f1cd66', accent: '#a56c28', leaf: '#74926c', youngLeaf: '#9db477' },
   { petal: '#ead9ee', deepPetal: '#d3b0dc', accent: '#86538f', leaf: '#668d72', youngLeaf: '#a3ba85' },
 ];
 const VEIN_COLOR = '#34503b';
 const ANTHER_COLOR = '#d9a12e';
 
-/** Distance between buds, at a `unit` of 1. */
-const NODE_SPACING = 8.5;
+/** Lengths at a `unit` of 1. */
+const NODE_SPACING = 11;
+const MAX_LEAF_LENGTH = 16;
 
 const FIRST_BLOSSOM_BIRD_COUNT = 3;
 
@@ -40,7 +46,7 @@ export function getGrowth(birdCount: number): Growth {
   const fullness = birdCount / SLOTS_PER_PAGE;
   return {
     leaves: birdCount === 0 ? 0 : Math.min(1, 0.6 + fullness),
-    blossom: birdCount < FIRST_BLOSSOM_BIRD_COUNT ? 0 : fullness ** 0.5,
+    blossom: birdCount < FIRST_BLOSSOM_BIRD_COUNT ? 0 : 0.62 * fullness ** 0.2,
   };
 }
 
@@ -58,19 +64,20 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
   const buds: Pose[] = [];
 
   for (const { point, angle } of limbs.flatMap((limb) => sampleLimb(limb, NODE_SPACING * unit))) {
-    if (point.radius > 3.2 * unit) continue;
+    if (point.radius > 2.4 * unit) continue;
     // Seeded by position, so that what has grown stays in place when more grows.
     const random = createRandom(seed, Math.round(point.x), Math.round(point.y));
     const threshold = random.drawBetween(0, 1);
     const side = random.drawSign();
+    const obstacles = findNearbyObstacles(space, point, (MAX_LEAF_LENGTH + 1) * unit);
 
-    if (random.drawChance(point.radius < 0.5 * unit ? 0.5 : 0.2)) {
+    if (random.drawChance(point.radius < 0.3 * unit ? 0.5 : 0.17)) {
       if (threshold >= growth.leaves) continue;
       for (const turn of [0.5, -0.55, 1.35].slice(0, Math.ceil(random.drawBetween(0.6, 2.5)))) {
-        const size = random.drawBetween(9, 16) * unit;
+        const size = random.drawBetween(9, MAX_LEAF_LENGTH) * unit;
         const leafAngle = angle + side * turn + random.drawBetween(-0.2, 0.2);
         const breadth = random.drawSign() * random.drawBetween(0.75, 1.1);
-        if (!isClear(space, movePoint(point, leafAngle, 0.6 * size), 0.42 * size)) continue;
+        if (!isClear(obstacles, movePoint(point, leafAngle, 0.6 * size), 0.42 * size)) continue;
         leaves.push({ x: point.x, y: point.y, angle: leafAngle, size, breadth });
       }
       continue;
@@ -79,12 +86,18 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
     const outward = angle + side * random.drawBetween(0.7, 1.6);
     const center = movePoint(point, outward, point.radius + 1.7 * unit);
     const size = random.drawBetween(4.3, 6) * unit;
-    if (!isClear(space, center, size)) continue;
-    const hasRoom = flowers.every((flower) => getDistance(flower, center) > 0.82 * (flower.size + size));
-    if (threshold < growth.blossom && hasRoom) {
+    if (!isClear(obstacles, center, size)) continue;
+    const hasRoom = (): boolean =>
+      flowers.every((flower) => getDistance(flower, center) > 0.82 * (flower.size + size));
+    if (threshold < growth.blossom && hasRoom()) {
       flowers.push({ ...center, angle: outward + Math.PI / 2, size, breadth: random.drawBetween(0.72, 1) });
-    } else if (growth.leaves > 0 && threshold < growth.blossom + 0.3) {
-      buds.push({ ...center, angle: outward, size: 0.33 * size, breadth: 1 });
+    } else if (growth.leaves > 0 && threshold > 0.78) {
+      buds.push({
+        ...movePoint(point, outward, point.radius + 1.3 * unit),
+        angle: outward,
+        size: 0.27 * size,
+        breadth: 1,
+      });
     }
   }
   return { leaves, flowers, buds };

@@ -53,7 +53,7 @@ export function outlinePetals(pose: Pose): string {
   return `M${format(0, 0.46)}${petals.join('')}Z`;
 }
 
-const STAMEN_TURNS = [0.05, 0.2, 0.34, 0.48, 0.62, 0.77, 0.9];
+const STAMEN_TURNS = [0.08, 0.31, 0.5, 0.68, 0.9];
 
 export function traceStamens(pose: Pose): string {
   const format = createPolarFormatter(pose);

@@ -1,13 +1,13 @@
 import type { Rect } from 'app/components/drawing/plane';
 import { formatEllipse, formatPolyline } from 'app/components/drawing/svgPath';
-import type { LimbPoint } from 'app/components/garden/geometry/limb';
+import type { Limb, LimbPoint } from 'app/components/garden/geometry/limb';
 import type { Placement } from 'app/components/garden/geometry/placement';
 import type { SceneLayout } from 'app/components/garden/geometry/sceneLayout';
-import { paintBackdrop } from 'app/components/garden/painting/backdrop';
+import { type Moon, paintBackdrop } from 'app/components/garden/painting/backdrop';
 import { paintBark } from 'app/components/garden/painting/bark';
-import { getGrowth, growFoliage, paintFoliage } from 'app/components/garden/painting/foliage';
+import { type Foliage, getGrowth, growFoliage, paintFoliage } from 'app/components/garden/painting/foliage';
 import type { Layer } from 'app/components/garden/painting/layer';
-import { growBoughTwigs, type GrowthSpace, growTrunkTwigs } from 'app/components/garden/painting/twigs';
+import { type GrowthSpace, growTwigs } from 'app/components/garden/painting/twigs';
 
 const THREAD_COLOR = '#b5482f';
 
@@ -36,8 +36,11 @@ export function paintThreads(threads: readonly { knot: LimbPoint; endY: number }
   return { name: 'threads', path: paths.join(''), stroke: THREAD_COLOR, strokeWidth: 0.8 * unit };
 }
 
-/** Returns the layers of a garden page, back to front. Nothing grows into `reservedRects`. */
-export function paintScene(layout: SceneLayout, reservedRects: readonly Rect[]): Layer[] {
+/** Grows twigs and foliage around the figures, their names and `reservedRects`. */
+export function growCrown(
+  layout: SceneLayout,
+  reservedRects: readonly Rect[],
+): { twigs: Limb[]; foliage: Foliage } {
   const { seed, unit, width, height, trunk, boughs, placements } = layout;
   const labels = placements.filter((placement) => placement.kind === 'label');
   const space: GrowthSpace = {
@@ -46,30 +49,32 @@ export function paintScene(layout: SceneLayout, reservedRects: readonly Rect[]):
     bounds: { x: 0, y: 8 * unit, width, height: height - 16 * unit },
     obstacles: [...placements.flatMap(getObstacles), ...reservedRects],
   };
-  const twigs = [
-    ...labels.flatMap((label) => label.twigs),
-    ...growBoughTwigs(boughs, space),
-    ...growTrunkTwigs(trunk, space),
-  ];
+  const twigs = [...labels.flatMap((label) => label.twigs), ...growTwigs(trunk, boughs, space)];
+  return { twigs, foliage: growFoliage([...twigs, ...boughs, trunk], getGrowth(placements.length), space) };
+}
 
+/** Positions the moon behind the top row, on the side that the tree leans to. */
+function positionMoon({ seed, unit, width, boughs, figureSize }: SceneLayout): Moon {
   const radius = 46 * unit ** 1.3;
-  const moon = {
+  return {
     x: width * (seed % 2 === 0 ? 0.66 : 0.34),
-    y: Math.max(radius + 12, boughs[0][0].y - 0.8 * layout.figureSize),
+    y: Math.max(radius + 12, boughs[0][0].y - 0.8 * figureSize),
     radius,
   };
+}
+
+/** Returns the layers of a garden page, back to front. */
+export function paintScene(layout: SceneLayout, reservedRects: readonly Rect[]): Layer[] {
+  const { seed, unit, trunk, boughs, placements } = layout;
+  const { twigs, foliage } = growCrown(layout, reservedRects);
+  const threads = placements
+    .filter((placement) => placement.kind === 'label')
+    .map(({ knot, frame }) => ({ knot, endY: frame.y }));
 
   return [
-    ...paintBackdrop(layout, moon, seed),
+    ...paintBackdrop(layout, positionMoon(layout), seed),
     ...paintBark([trunk, ...boughs], twigs, seed, unit),
-    ...paintFoliage(
-      growFoliage([...twigs, ...boughs, trunk], getGrowth(placements.length), space),
-      seed,
-      unit,
-    ),
-    paintThreads(
-      labels.map(({ knot, frame }) => ({ knot, endY: frame.y })),
-      unit,
-    ),
+    ...paintFoliage(foliage, seed, unit),
+    paintThreads(threads, unit),
   ];
 }

@@ -1,14 +1,27 @@
-import { containsPoint, getAngle, movePoint, type Point, type Rect } from 'app/components/drawing/plane';
+import {
+  containsPoint,
+  getAngle,
+  getDistance,
+  movePoint,
+  type Point,
+  type Rect,
+} from 'app/components/drawing/plane';
 import { createRandom, type Random } from 'app/components/drawing/random';
-import { type Limb, type LimbPoint, subdivideLimb, taperLimb } from 'app/components/garden/geometry/limb';
+import {
+  interpolateLimbPoint,
+  type Limb,
+  type LimbPoint,
+  taperLimb,
+} from 'app/components/garden/geometry/limb';
 
 const UP = -Math.PI / 2;
 const DOWN = Math.PI / 2;
 
 /** Lengths at a `unit` of 1. */
 const SEGMENT_LENGTH = 9;
-const BOUGH_TWIG_SPACING = 24;
-const TRUNK_TWIG_SPACING = 60;
+const BOUGH_TWIG_SPACING = 25;
+const TRUNK_TWIG_SPACING = 42;
+const TWIG_CLEARANCE = 4;
 
 export interface GrowthSpace {
   readonly seed: number;
@@ -19,83 +32,128 @@ export interface GrowthSpace {
   readonly obstacles: readonly Rect[];
 }
 
-export function isClear({ obstacles }: GrowthSpace, point: Point, clearance: number): boolean {
-  return !obstacles.some((obstacle) => containsPoint(obstacle, point, clearance));
-}
-
 interface Shoot {
   readonly root: LimbPoint;
   readonly angle: number;
   readonly segmentCount: number;
+  /** Each shoot has its own generator, so one that a new bird displaces does not reshape the others. */
+  readonly random: Random;
 }
 
-/** Grows a zigzag twig until it meets an obstacle. Returns it with its side twigs. */
-function growTwig({ root, angle, segmentCount }: Shoot, space: GrowthSpace, random: Random): Limb[] {
-  const { unit, bounds } = space;
+export function isClear(obstacles: readonly Rect[], point: Point, clearance: number): boolean {
+  return !obstacles.some((obstacle) => containsPoint(obstacle, point, clearance));
+}
+
+export function findNearbyObstacles({ obstacles }: GrowthSpace, point: Point, distance: number): Rect[] {
+  return obstacles.filter((obstacle) => containsPoint(obstacle, point, distance));
+}
+
+/** Returns points `spacing` apart along `limb`, from its tip backwards, each with the limb's direction there. */
+export function sampleLimb(limb: Limb, spacing: number): { point: LimbPoint; angle: number }[] {
+  const samples = [];
+  let offset = 0;
+  for (let index = limb.length - 1; index > 0; index -= 1) {
+    const [start, end] = [limb[index - 1], limb[index]];
+    const length = getDistance(start, end);
+    for (; offset < length; offset += spacing) {
+      samples.push({ point: interpolateLimbPoint(end, start, offset / length), angle: getAngle(start, end) });
+    }
+    offset -= length;
+  }
+  return samples;
+}
+
+/** Grows a zigzag twig while `canEnter` allows. Returns it with its side twigs. */
+function growTwig(
+  { root, angle, segmentCount, random }: Shoot,
+  unit: number,
+  canEnter: (point: Point) => boolean,
+): Limb[] {
   const curvature = random.drawBetween(-0.07, 0.07);
-  let side = random.drawSign();
+  let side: number = random.drawSign();
   const points: Point[] = [root];
 
   for (let index = 0; index < segmentCount; index += 1) {
-    if (random.drawChance(0.6)) side = side === 1 ? -1 : 1;
+    if (random.drawChance(0.6)) side = -side;
     const heading = angle + curvature * index + side * random.drawBetween(0.1, 0.32);
-    const point = movePoint(points[index], heading, SEGMENT_LENGTH * unit * random.drawBetween(0.8, 1.15));
-    if (!containsPoint(bounds, point) || !isClear(space, point, 4 * unit)) break;
+    const point = movePoint(points[index], heading, SEGMENT_LENGTH * unit * random.drawBetween(0.8, 1.1));
+    if (!canEnter(point)) break;
     points.push(point);
   }
   if (points.length < 3) return [];
 
   const twig = taperLimb(
     points,
-    Math.min(0.8 * root.radius, (0.45 + 0.17 * points.length) * unit),
-    0.28 * unit,
+    Math.min(0.8 * root.radius, (0.2 + 0.18 * points.length) * unit),
+    0.2 * unit,
   );
   const sideTwigs = twig.slice(1, -2).flatMap((point, index) => {
-    if (!random.drawChance(0.5)) return [];
+    if (!random.drawChance(0.45)) return [];
     const turn = (index % 2 === 0 ? 1 : -1) * random.drawBetween(0.6, 1);
     const remainingCount = twig.length - index - 2;
-    const shoot = { root: point, angle: angle + turn, segmentCount: Math.ceil(remainingCount * 0.55) };
-    return growTwig(shoot, space, random);
+    return growTwig(
+      { root: point, angle: angle + turn, segmentCount: remainingCount * 0.55, random },
+      unit,
+      canEnter,
+    );
   });
   return [twig, ...sideTwigs];
 }
 
-/** Returns points about `spacing` apart along `limb`, each with the limb's direction there. */
-export function sampleLimb(limb: Limb, spacing: number): { point: LimbPoint; angle: number }[] {
-  const points = subdivideLimb(limb, spacing / 3);
-  const samples = [];
-  let previous = points[0];
-  for (let index = 1; index < points.length; index += 1) {
-    const point = points[index];
-    if (Math.hypot(point.x - previous.x, point.y - previous.y) < 0.85 * spacing) continue;
-    samples.push({ point, angle: getAngle(points[index - 1], point) });
-    previous = point;
-  }
-  return samples;
-}
-
-export function growBoughTwigs(boughs: readonly Limb[], space: GrowthSpace): Limb[] {
-  return boughs.flatMap((bough, boughIndex) =>
-    sampleLimb(bough, BOUGH_TWIG_SPACING * space.unit).flatMap(({ point, angle }, index) => {
-      // One generator per twig: a twig that a new bird displaces does not change the others.
-      const random = createRandom(space.seed, 10, boughIndex, index);
+function createBoughShoots(bough: Limb, boughIndex: number, { seed, unit }: GrowthSpace): Shoot[] {
+  return sampleLimb(bough.slice(1), BOUGH_TWIG_SPACING * unit)
+    .slice(1)
+    .map(({ point, angle }, index) => {
+      const random = createRandom(seed, 10, boughIndex, index);
       const outward = Math.sign(Math.cos(angle));
-      const shoot =
-        (index + boughIndex) % 2 === 0
-          ? { angle: UP + outward * random.drawBetween(0.15, 0.85), segmentCount: random.drawBetween(3, 8) }
-          : {
-              angle: DOWN - outward * random.drawBetween(0.55, 1.05),
-              segmentCount: random.drawBetween(2, 7),
-            };
-      return growTwig({ root: point, ...shoot }, space, random);
-    }),
-  );
+      const isRising = (index + boughIndex) % 2 === 0;
+      return {
+        root: point,
+        angle: isRising
+          ? UP + outward * random.drawBetween(0.15, 0.85)
+          : DOWN - outward * random.drawBetween(0.55, 1.05),
+        segmentCount: isRising ? random.drawBetween(3, 8) : random.drawBetween(2, 7),
+        random,
+      };
+    });
 }
 
-export function growTrunkTwigs(trunk: Limb, space: GrowthSpace): Limb[] {
-  return sampleLimb(trunk, (TRUNK_TWIG_SPACING / 2) * space.unit).flatMap(({ point }, index) => {
-    const random = createRandom(space.seed, 11, index);
-    const angle = UP + (index % 2 === 0 ? 1 : -1) * random.drawBetween(0.55, 1.15);
-    return growTwig({ root: point, angle, segmentCount: random.drawBetween(4, 10) }, space, random);
+function createTrunkShoots(trunk: Limb, { seed, unit }: GrowthSpace): Shoot[] {
+  return sampleLimb(trunk, TRUNK_TWIG_SPACING * unit)
+    .slice(1)
+    .map(({ point, angle }, index) => {
+      const random = createRandom(seed, 11, index);
+      const turn = (index % 2 === 0 ? 1 : -1) * random.drawBetween(0.7, 1.1);
+      return { root: point, angle: angle + turn, segmentCount: random.drawBetween(5, 9), random };
+    });
+}
+
+/** Grows the twigs of a tree. A twig ends before it would tangle with another limb. */
+export function growTwigs(trunk: Limb, boughs: readonly Limb[], space: GrowthSpace): Limb[] {
+  const { unit, bounds } = space;
+  const cellSize = SEGMENT_LENGTH * unit;
+  const columnCount = Math.ceil(bounds.width / cellSize) + 1;
+  const getCellIndex = ({ x, y }: Point): number =>
+    Math.floor(y / cellSize) * columnCount + Math.floor(x / cellSize);
+  const occupiedCells = new Set<number>();
+  const occupyCells = (limb: Limb): void =>
+    sampleLimb(limb, cellSize / 2).forEach(({ point }) => occupiedCells.add(getCellIndex(point)));
+  [trunk, ...boughs].forEach(occupyCells);
+
+  const shoots = [
+    ...boughs.flatMap((bough, index) => createBoughShoots(bough, index, space)),
+    ...createTrunkShoots(trunk, space),
+  ];
+  return shoots.flatMap((shoot) => {
+    const { root, segmentCount } = shoot;
+    const obstacles = findNearbyObstacles(space, root, (segmentCount + 3) * cellSize);
+    const canEnter = (point: Point): boolean => {
+      const isLeavingParent = getDistance(root, point) < root.radius + 1.5 * cellSize;
+      const isVacant = isLeavingParent || !occupiedCells.has(getCellIndex(point));
+      return isVacant && containsPoint(bounds, point) && isClear(obstacles, point, TWIG_CLEARANCE * unit);
+    };
+    const twigs = growTwig(shoot, unit, canEnter);
+    twigs.forEach(occupyCells);
+    return twigs;
   });
 }

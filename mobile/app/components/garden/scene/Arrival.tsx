@@ -1,15 +1,14 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, StyleSheet } from 'react-native';
+import { Animated, Easing, StyleSheet } from 'react-native';
 
 const ARRIVAL_DELAY_MS = 200;
 const ARRIVAL_DURATION_MS = 650;
 
-/** Flies its children in from above and lets them settle. Under reduced motion they appear at once. */
+/** Flies its children in from above and lets them settle. */
 export function Arrival({ children }: { readonly children: ReactNode }): ReactElement {
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    let isMounted = true;
     const animation = Animated.timing(progress, {
       toValue: 1,
       delay: ARRIVAL_DELAY_MS,
@@ -17,19 +16,11 @@ export function Arrival({ children }: { readonly children: ReactNode }): ReactEl
       easing: Easing.out(Easing.quad),
       useNativeDriver: true,
     });
-
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduceMotionEnabled) => {
-      if (!isMounted) return;
-      if (isReduceMotionEnabled) progress.setValue(1);
-      else animation.start();
-    });
-    return () => {
-      isMounted = false;
-      animation.stop();
-    };
+    animation.start();
+    return () => animation.stop();
   }, [progress]);
 
-  const interpolate = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+  const mapProgress = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
     progress.interpolate({ inputRange: [0, 0.4, 0.85, 1], outputRange });
 
   return (
@@ -38,11 +29,11 @@ export function Arrival({ children }: { readonly children: ReactNode }): ReactEl
       style={[
         StyleSheet.absoluteFill,
         {
-          opacity: interpolate([0, 1, 1, 1]),
+          opacity: mapProgress([0, 1, 1, 1]),
           transform: [
-            { translateX: interpolate([40, 14, 0, 0]) },
-            { translateY: interpolate([-56, -36, 4, 0]) },
-            { scale: interpolate([1.35, 1.2, 1, 1]) },
+            { translateX: mapProgress([40, 14, 0, 0]) },
+            { translateY: mapProgress([-56, -36, 4, 0]) },
+            { scale: mapProgress([1.35, 1.2, 1, 1]) },
           ],
         },
       ]}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getFrameStyle } from 'app/components/drawing/frameStyle';
-import { type BirdPlacement, CAPTION_LINE_HEIGHT_EM } from 'app/components/garden/geometry/placement';
+import { CAPTION_LINE_HEIGHT_EM, type CaptionLayout } from 'app/components/garden/geometry/placement';
 import { InkText } from 'app/components/species/InkText';
 import { useLanguage } from 'app/locales/useLanguage';
 
 interface CaptionProps {
-  readonly caption: BirdPlacement['caption'];
+  readonly caption: CaptionLayout;
   readonly scale: number;
   readonly color: string;
 }

@@ -16,7 +16,7 @@ import { useLanguage } from 'app/locales/useLanguage';
 import { useServices } from 'app/services';
 import { usePalette } from 'app/theme/useTheme';
 
-export interface PendingMove {
+interface PendingMove {
   readonly speciesId: SpeciesId;
   readonly onSelectSlot: (slot: number) => void;
 }
@@ -31,7 +31,8 @@ export interface GardenSceneProps {
   readonly onStartMove?: (species: Species) => void;
   /** While a move is pending, every slot of the page is a destination. */
   readonly move?: PendingMove;
-  readonly arrivingSpeciesIds?: readonly SpeciesId[];
+  /** Birds that are new to the garden, oldest first. The page scrolls to the newest. */
+  readonly arrivals?: { readonly speciesIds: readonly SpeciesId[]; readonly isAnimated: boolean };
 }
 
 /** One page of a garden. It scrolls vertically when its names would not fit at their minimum size. */
@@ -42,7 +43,7 @@ export function GardenScene({
   onPressBird,
   onStartMove,
   move,
-  arrivingSpeciesIds = [],
+  arrivals,
 }: GardenSceneProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -60,7 +61,7 @@ export function GardenScene({
     return composeScene(layoutScene(options), inscription);
   }, [assets, birds, height, inscription, language, minSlotCount, pageIndex, scale, width]);
 
-  const featuredSpeciesId = move?.speciesId ?? arrivingSpeciesIds.at(-1);
+  const featuredSpeciesId = move?.speciesId ?? arrivals?.speciesIds.at(-1);
   const featuredSlot = birds.find(({ species }) => species.id === featuredSpeciesId)?.slot;
   const featuredFrame = layout.placements.find(({ slot }) => slot === featuredSlot)?.frame;
   const featuredY = featuredFrame && getCenter(featuredFrame).y * scale;
@@ -93,7 +94,7 @@ export function GardenScene({
         scale={scale}
         label={getLabel(bird)}
         isSelected={species.id === move?.speciesId}
-        isArriving={arrivingSpeciesIds.includes(species.id)}
+        isArriving={arrivals?.isAnimated === true && arrivals.speciesIds.includes(species.id)}
         onPress={() => (move ? move.onSelectSlot(slot) : onPressBird(species))}
         onStartMove={onStartMove && (() => onStartMove(species))}
       />

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { getFrameStyle } from 'app/components/drawing/frameStyle';
-import { paintLabelPlate } from 'app/components/garden/painting/paintLabelPlate';
+import { paintLabelPlate } from 'app/components/garden/painting/paintPlate';
 import { Painting } from 'app/components/garden/scene/Painting';
 import { LabelSheet } from 'app/components/species/LabelSheet';
 import { getCommonName, type Species } from 'app/domain/species';
@@ -33,10 +33,9 @@ export function LabelPlate({
   const scale = height / LAYOUT_HEIGHT;
   const layoutWidth = Math.round(width / scale);
 
-  const { layers, label, labelFrame } = useMemo(
+  const { layers, label, frame } = useMemo(
     () =>
-      paintLabelPlate({
-        name,
+      paintLabelPlate(name, {
         seed: species.classIndex,
         width: layoutWidth,
         height: LAYOUT_HEIGHT,
@@ -48,7 +47,7 @@ export function LabelPlate({
   return (
     <View accessible role="img" aria-label={name} style={{ width, height, overflow: 'hidden' }}>
       <Painting layers={layers} width={layoutWidth} height={LAYOUT_HEIGHT} scale={scale} />
-      <View style={getFrameStyle(labelFrame, scale)}>
+      <View style={getFrameStyle(frame, scale)}>
         <LabelSheet
           species={species}
           layout={label}

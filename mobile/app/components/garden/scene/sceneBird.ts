@@ -4,6 +4,9 @@ import { findIllustration } from 'app/components/species/findIllustration';
 import type { Language } from 'app/domain/language';
 import { getCommonName, type Species } from 'app/domain/species';
 
+/** A whole cut-out includes its own perch or ground, so its base rests on the bough. */
+const DETAIL_ANCHOR = { x: 0.5, y: 0.92 };
+
 export interface SceneBird {
   readonly species: Species;
   readonly slot: number;
@@ -23,8 +26,7 @@ export function createFigure(
     name: getCommonName(species, language),
     picture: illustration && {
       aspectRatio: illustration[imageKind].width / illustration[imageKind].height,
-      anchor:
-        imageKind === 'thumbnail' ? illustration.anchor : (illustration.detailAnchor ?? illustration.anchor),
+      anchor: imageKind === 'thumbnail' ? illustration.anchor : DETAIL_ANCHOR,
     },
   };
 }
