@@ -2,6 +2,7 @@
 import getPort, { portNumbers } from 'get-port';
 import { describeError } from '../../server/src/describeError';
 import { buildPublicFiles } from './buildPublicFiles';
+import { PREVIEW_DIRECTORY } from './previewExport';
 import { runExpo } from './runExpo';
 import { type Community, startCommunity } from './startCommunity';
 
@@ -46,7 +47,7 @@ async function startDevelopment(): Promise<void> {
 
   try {
     await runExpo(['start', '--localhost', '--port', String(previewPort)], {
-      projectDirectory: process.cwd(),
+      projectDirectory: PREVIEW_DIRECTORY,
       environment: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${apiPort}` },
     });
   } finally {
