@@ -14,3 +14,5 @@ export const CATALOGUE_PATH = path.join(GENERATED_DIRECTORY, 'catalogue.json');
 /** The model that the app bundles. */
 export const BUNDLED_MODEL_PATH = path.join(GENERATED_DIRECTORY, 'model.tflite');
 export const BIRD_NAMES_PATH = resolveRepositoryPath('server/generated/bird-names.json');
+/** `IllustrationRecord[]` as JSON, for tools and tests. The app reads the module beside it. */
+export const ILLUSTRATION_INDEX_PATH = path.join(GENERATED_DIRECTORY, 'illustration-index.json');

@@ -25,7 +25,16 @@ export const BUILD_STEPS: readonly BuildStep[] = [
   },
   {
     name: 'model',
-    inputPaths: [...SHARED_SOURCES, 'model/assets/buildModel.ts', 'data/downloads.csv'],
+    inputPaths: [
+      ...SHARED_SOURCES,
+      'model/assets/buildModel.ts',
+      'model/graph',
+      'model/runtime',
+      'model/audio/synthesis.ts',
+      'mobile/app/recognition/classifier.ts',
+      'data/downloads.csv',
+      'node_modules/@litertjs/core/package.json',
+    ],
     build: async () => (await import('./buildModel')).buildModel(),
   },
   {
@@ -41,12 +50,29 @@ export const BUILD_STEPS: readonly BuildStep[] = [
     build: async () => (await import('./fonts/buildFonts')).buildFonts(),
   },
   {
+    name: 'identity',
+    inputPaths: [...SHARED_SOURCES, 'model/assets/buildIdentity.ts', 'mobile/app/assets/identity'],
+    build: async () => (await import('./buildIdentity')).buildIdentity(),
+  },
+  {
+    name: 'licences',
+    inputPaths: [
+      ...SHARED_SOURCES,
+      'model/assets/licences',
+      'model/assets/fonts/fontSources.ts',
+      'data/native-libraries.csv',
+      'package-lock.json',
+    ],
+    build: async () => (await import('./licences/buildLicences')).buildLicences(),
+  },
+  {
     name: 'illustrations',
     inputPaths: [
       ...SHARED_SOURCES,
       'model/assets/illustrations',
       'data/downloads.csv',
       'data/illustrations.csv',
+      'data/illustration-tracings.csv',
       'data/source-works.csv',
       'node_modules/sharp/package.json',
     ],

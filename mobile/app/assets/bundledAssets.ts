@@ -8,6 +8,6 @@ export const bundledAssets: BundledAssets = {
   illustrations,
   sourceWorks: require('app/assets/generated/source-works.json'),
   fonts,
-  loadLibraryLicences: () => require('app/assets/generated/library-licences.json'),
-  loadFontLicences: () => require('app/assets/generated/font-licences.json'),
+  loadLibraryLicences: () => require('app/assets/generated/licences').libraryLicences,
+  loadFontLicences: () => require('app/assets/generated/licences').fontLicences,
 };

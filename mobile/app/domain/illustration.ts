@@ -8,7 +8,7 @@ export interface BundledImage {
 export interface Illustration {
   /** The whole cut-out, at most 1000 px on its longer side, on a transparent background. */
   readonly detail: BundledImage;
-  /** The main bird alone, at most 256 px on its longer side, trimmed, with faded crop edges. */
+  /** The main bird without its scenery, at most 400 px on its longer side, on a transparent background. */
   readonly thumbnail: BundledImage;
   /** The point of `thumbnail` that rests on a branch, as fractions of its width and height. */
   readonly anchor: { readonly x: number; readonly y: number };

@@ -1,0 +1,21 @@
+import { findVisibleBounds, openBitmap } from './bitmap';
+import { encodeImage, type EncodedImage } from './encodeImage';
+import type { IsolatedBird } from './isolateBird';
+import { erasePaper, findHalo, measureInk } from './paper';
+import { DETAIL_MAX_SIDE, type CutOut } from './readCutOut';
+
+const DETAIL_QUALITY = 64;
+
+/** Erases the halo of `cutOut` in place and encodes the rest, scenery included. */
+export async function createDetail(cutOut: CutOut, bird: IsolatedBird): Promise<EncodedImage> {
+  const ink = measureInk(cutOut);
+  // The whole bird counts as ink, so that its white plumage is not taken for paper.
+  const { left, top, width, height } = bird.region;
+  for (let y = top; y < top + height; y++) {
+    for (let x = left; x < left + width; x++) {
+      if (bird.coversPixel(x, y)) ink[y * cutOut.width + x] = 255;
+    }
+  }
+  erasePaper(cutOut, ink, findHalo(cutOut, ink));
+  return encodeImage(openBitmap(cutOut).extract(findVisibleBounds(cutOut)), DETAIL_MAX_SIDE, DETAIL_QUALITY);
+}
