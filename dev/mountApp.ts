@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { BackHandler } from 'react-native';
 import { App } from 'app/App';
 import { bundledAssets } from 'app/assets/bundledAssets';
 import { parseBuildConfig } from 'app/buildConfig';
@@ -24,5 +25,7 @@ export function mountApp(environment: Readonly<Record<string, string | undefined
     device: createDevice(),
   };
 
+  // A browser has no hardware back button, and react-native-web logs an error for each subscription to it.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
   registerRootComponent(() => createElement(App, { adapters, assets: bundledAssets, config }));
 }

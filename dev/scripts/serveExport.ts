@@ -1,4 +1,5 @@
 // `npm run serve`: Playwright's web server.
 import { exportPreview, servePreviewExport } from './previewExport';
 
-void exportPreview().then(servePreviewExport);
+await exportPreview();
+await servePreviewExport();

@@ -55,4 +55,4 @@ async function startDevelopment(): Promise<void> {
   }
 }
 
-void startDevelopment();
+await startDevelopment();

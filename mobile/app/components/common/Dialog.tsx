@@ -41,8 +41,12 @@ export function Dialog({
           </AppText>
         )}
         {children}
-        {errorMessage ? <Banner rounded tone="danger" message={errorMessage} /> : null}
       </ScrollView>
+      {errorMessage ? (
+        <View style={styles.error}>
+          <Banner rounded tone="danger" message={errorMessage} />
+        </View>
+      ) : null}
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -59,6 +63,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   content: { padding: 20, gap: SPACING.sm },
+  error: { paddingHorizontal: 20, paddingBottom: SPACING.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: 20, paddingTop: 0 },
   button: { flexGrow: 1, minWidth: 104, maxWidth: '100%' },
 });
