@@ -25,10 +25,10 @@ const SAMPLES = [
     scientificName: 'Pycnonotus sinensis',
   },
   { fileName: 'common-kingfisher.mp3', title: 'Common Kingfisher', scientificName: 'Alcedo atthis' },
-  { fileName: 'white-wagtail.mp3', title: 'White Wagtail', scientificName: 'Motacilla alba' },
   { fileName: 'black-drongo.mp3', title: 'Black Drongo', scientificName: 'Dicrurus macrocercus' },
   { fileName: 'swinhoe-white-eye.mp3', title: 'Swinhoe’s White-eye', scientificName: 'Zosterops simplex' },
   { fileName: 'yellow-bellied-tit.mp3', title: 'Yellow-bellied Tit', scientificName: 'Periparus venustulus' },
+  { fileName: 'white-wagtail.mp3', title: 'White Wagtail', scientificName: 'Motacilla alba' },
   { fileName: 'red-crowned-crane.mp3', title: 'Red-crowned Crane', scientificName: 'Grus japonensis' },
   {
     fileName: 'white-breasted-waterhen.mp3',

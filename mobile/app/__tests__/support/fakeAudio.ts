@@ -1,23 +1,12 @@
 import { BULBUL, fixtureCatalogue } from 'app/__tests__/support/fixtureAssets';
 import type { AudioAdapters, MicrophonePermission } from 'app/adapters/audio';
 import type { DocumentPickResult } from 'app/adapters/documentPicker';
+import { createChirps, wrapMono } from 'app/recognition/__tests__/signals';
 import type { Classifier } from 'app/recognition/classifier';
 import type { PcmAudio } from 'app/recognition/pcmAudio';
 
 const BUFFERS_PER_SEC = 10;
 const CLASS_COUNT = fixtureCatalogue.species.length + fixtureCatalogue.otherSounds.length;
-
-/** Returns one 3 kHz chirp per second, which passes the activity gate in every window. */
-export function createChirps(durationSec: number, sampleRate = 48_000): PcmAudio {
-  const samples = new Float32Array(Math.round(durationSec * sampleRate));
-  const chirp = new Float32Array(sampleRate / 5).map(
-    (_, index) => 0.5 * Math.sin((2 * Math.PI * 3000 * index) / sampleRate),
-  );
-  for (let offset = 0; offset < samples.length; offset += sampleRate) {
-    samples.set(chirp.subarray(0, samples.length - offset), offset);
-  }
-  return { channels: [samples], sampleRate };
-}
 
 /** By default the permission is granted, the model hears a bulbul and the picker returns a 4 s clip. */
 export function createFakeAudioAdapters() {
@@ -43,7 +32,7 @@ export function createFakeAudioAdapters() {
     loadClassifier: jest.fn(async (): Promise<Classifier> => ({ classifyWindow })),
     decoder: {
       probeDurationSec: jest.fn(async (): Promise<number | null> => null),
-      decodeAudio: jest.fn(async () => createChirps(4)),
+      decodeAudio: jest.fn(async (): Promise<PcmAudio> => wrapMono(createChirps(4))),
     },
     pickDocument: jest.fn(async (): Promise<DocumentPickResult> => ({
       status: 'picked',
@@ -66,7 +55,7 @@ export function createFakeAudioAdapters() {
     ...adapters,
     classifyWindow,
     emitAudio,
-    emitBirdsong: (durationSec: number) => emitAudio(createChirps(durationSec)),
+    emitBirdsong: (durationSec: number) => emitAudio(wrapMono(createChirps(durationSec))),
     isMicrophoneOpen: () => listeners.size > 0,
     setScores(scores: Record<number, number>) {
       scoresByClassIndex = scores;

@@ -1,8 +1,9 @@
 import { schemeCategory10 } from 'd3-scale-chromatic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getPlateHeight } from 'app/components/listen/CandidatePlate';
 import { CandidateSummary } from 'app/components/listen/CandidateSummary';
 import { ConfirmControls } from 'app/components/listen/ConfirmControls';
 import { SpectrogramStrip } from 'app/components/listen/SpectrogramStrip';
@@ -32,6 +33,8 @@ export function CandidateRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const species = useServices().catalogue.getSpecies(candidate.speciesId);
+  const { height, fontScale } = useWindowDimensions();
+  const plateHeight = rankIndex === 0 ? getPlateHeight(height, fontScale, session.candidates.length) : null;
   const color = schemeCategory10[rankIndex];
   const bestWindow = {
     start: roundToTenth(candidate.windowStartSec),
@@ -41,7 +44,7 @@ export function CandidateRow({
   return (
     <View style={styles.row}>
       <View style={[styles.colorStrip, { backgroundColor: color }]} />
-      <CandidateSummary species={species} score={candidate.score} color={color} />
+      <CandidateSummary species={species} score={candidate.score} color={color} plateHeight={plateHeight} />
       <View style={styles.footer}>
         <View
           accessible

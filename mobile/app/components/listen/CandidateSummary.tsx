@@ -7,6 +7,7 @@ import { Badge } from 'app/components/common/Badge';
 import { Icon } from 'app/components/common/Icon';
 import { Touchable } from 'app/components/common/Touchable';
 import { getCardMark, getChecklistMark } from 'app/components/listen/candidateMarks';
+import { CandidatePlate } from 'app/components/listen/CandidatePlate';
 import { SpeciesThumbnail } from 'app/components/species/SpeciesThumbnail';
 import { getCommonName, type Species } from 'app/domain/species';
 import { useLanguage } from 'app/locales/useLanguage';
@@ -23,10 +24,17 @@ interface CandidateSummaryProps {
   readonly species: Species;
   readonly score: number;
   readonly color: string;
+  /** Height of a large picture that replaces the thumbnail. */
+  readonly plateHeight: number | null;
 }
 
 /** A candidate's picture, names, marks and score. Pressing it opens the illustration and unlocks nothing. */
-export function CandidateSummary({ species, score, color }: CandidateSummaryProps): ReactElement {
+export function CandidateSummary({
+  species,
+  score,
+  color,
+  plateHeight,
+}: CandidateSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -35,6 +43,7 @@ export function CandidateSummary({ species, score, color }: CandidateSummaryProp
   const card = useCard(species.id);
   const name = getCommonName(species, useLanguage());
   const marks = [getCardMark(card, t), getChecklistMark(species, checklist, t)];
+  const thumbnailSize = width / fontScale < MIN_REGULAR_WIDTH ? 72 : 96;
   const scoreText = score.toFixed(2);
   const spokenParts = [name, species.scientificName, t('candidates.scoreLabel', { score: scoreText })];
 
@@ -45,34 +54,37 @@ export function CandidateSummary({ species, score, color }: CandidateSummaryProp
       onPress={() => navigation.navigate('CardDetail', { speciesId: species.id })}
       style={styles.summary}
     >
-      <SpeciesThumbnail species={species} size={width / fontScale < MIN_REGULAR_WIDTH ? 72 : 96} />
-      <View style={styles.details}>
-        <View style={styles.title}>
-          <AppText size="title3" font="serif" style={styles.name}>
-            {name}
-          </AppText>
-          <Icon name="chevron-right" size={20} />
-        </View>
-        {name !== species.scientificName && (
-          <AppText size="callout" font="scientific" color="secondaryText" style={styles.scientificName}>
-            {species.scientificName}
-          </AppText>
-        )}
-        <View style={styles.marks}>
-          {marks.map((mark) => (
-            <Badge key={mark.label} {...mark} />
-          ))}
-        </View>
-        <View style={styles.score}>
-          <AppText size="body" font="bold">
-            {scoreText}
-          </AppText>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${score * 100}%`, backgroundColor: color }]} />
+      {plateHeight !== null && <CandidatePlate species={species} height={plateHeight} />}
+      <View style={styles.row}>
+        {plateHeight === null && <SpeciesThumbnail species={species} size={thumbnailSize} />}
+        <View style={styles.details}>
+          <View style={styles.title}>
+            <AppText size="title3" font="serif" style={styles.name}>
+              {name}
+            </AppText>
+            <Icon name="chevron-right" size={20} />
           </View>
-          <AppText size="caption2" color="secondaryText">
-            {t('candidates.scoreCaption')}
-          </AppText>
+          {name !== species.scientificName && (
+            <AppText size="callout" font="scientific" color="secondaryText" style={styles.scientificName}>
+              {species.scientificName}
+            </AppText>
+          )}
+          <View style={styles.marks}>
+            {marks.map((mark) => (
+              <Badge key={mark.label} {...mark} />
+            ))}
+          </View>
+          <View style={styles.score}>
+            <AppText size="body" font="bold">
+              {scoreText}
+            </AppText>
+            <View style={styles.track}>
+              <View style={[styles.bar, { width: `${score * 100}%`, backgroundColor: color }]} />
+            </View>
+            <AppText size="caption2" color="secondaryText">
+              {t('candidates.scoreCaption')}
+            </AppText>
+          </View>
         </View>
       </View>
     </Touchable>
@@ -80,7 +92,8 @@ export function CandidateSummary({ species, score, color }: CandidateSummaryProp
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   details: { flex: 1, gap: 3, marginTop: -2 },
   title: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs },
   name: { flex: 1 },

@@ -1,12 +1,11 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { AppText } from 'app/components/common/AppText';
 import { ContentColumn } from 'app/components/common/ContentColumn';
 import { Touchable } from 'app/components/common/Touchable';
-import { BirdImage } from 'app/components/species/BirdImage';
-import { findIllustration } from 'app/components/species/findIllustration';
+import { FittedPlate } from 'app/components/listen/FittedPlate';
 import { IllustrationCredit } from 'app/components/species/IllustrationCredit';
 import { LANGUAGE_TAGS } from 'app/domain/language';
 import { getCommonName } from 'app/domain/species';
@@ -36,16 +35,14 @@ export function DailyBird(): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
   const navigation = useStackNavigation();
-  const { assets, catalogue } = useServices();
+  const { catalogue } = useServices();
   const { checklist } = useSettings();
   const today = useToday();
-  const [imageArea, setImageArea] = useState<LayoutRectangle | null>(null);
 
   const species = useMemo(
     () => selectDailyBird(catalogue.species, checklist, today),
     [catalogue, checklist, today],
   );
-  const illustration = findIllustration(assets, species);
   const name = getCommonName(species, language);
   const date = new Intl.DateTimeFormat(LANGUAGE_TAGS[language], { month: 'long', day: 'numeric' }).format(
     today,
@@ -68,13 +65,7 @@ export function DailyBird(): ReactElement {
               {date}
             </AppText>
           </View>
-          <View style={styles.imageArea} onLayout={(event) => setImageArea(event.nativeEvent.layout)}>
-            {illustration && imageArea && (
-              <View style={StyleSheet.absoluteFill}>
-                <BirdImage image={illustration.detail} width={imageArea.width} height={imageArea.height} />
-              </View>
-            )}
-          </View>
+          <FittedPlate species={species} style={styles.picture} />
           <View style={styles.names}>
             <AppText size="title2" font="serif" color="ink" centered>
               {name}
@@ -97,7 +88,7 @@ const useStyles = createThemedStyles((palette) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { letterSpacing: 2 },
   rule: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: palette.paperRule },
-  imageArea: { flexGrow: 1, minHeight: 110 },
+  picture: { flexGrow: 1, minHeight: 110 },
   names: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,7 +10,7 @@ export function FailureBanner(): ReactElement | null {
   const controller = useListeningController();
   const phase = useListeningState((state) => state.phase);
   const failure = useListeningState((state) => state.failure);
-  const modelStatus = useListeningState((state) => state.modelStatus);
+  const hasModelFailed = useListeningState((state) => state.modelStatus === 'failed');
 
   function renderBanner(
     message: string,
@@ -31,7 +31,7 @@ export function FailureBanner(): ReactElement | null {
       t('listen.clip.chooseAnother'),
     );
   }
-  if (phase === 'idle' && modelStatus === 'failed')
+  if (phase === 'idle' && hasModelFailed)
     return renderBanner(t('listen.modelFailed'), controller.preloadModel);
   return null;
 }

@@ -29,11 +29,11 @@ export const SpectrogramStrip = memo(function SpectrogramStrip({
     <View aria-hidden style={[styles.track, style]}>
       {uri !== undefined && (
         <Image
-          testID="spectrogram-bitmap"
           // The default policy would write every bitmap to the disk cache.
           cachePolicy="none"
           source={{ uri }}
           contentFit="fill"
+          loading="eager"
           alt=""
           style={[StyleSheet.absoluteFill, isDark && styles.dimmed]}
         />

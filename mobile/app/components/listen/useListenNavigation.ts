@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { useListeningController, useListeningState } from 'app/listening/ListeningProvider';
 import { isCancellable } from 'app/listening/listeningState';
@@ -31,6 +31,7 @@ export function useListenNavigation({ navigation, route }: ScreenProps<'Listen'>
   // Android's back button cancels an attempt, where it would otherwise close the app.
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         if (!isCancellable(controller.store.getState().phase)) return false;
         controller.cancelAttempt();
