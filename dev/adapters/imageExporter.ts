@@ -1,6 +1,11 @@
-import { domToBlob } from 'modern-screenshot';
 import { type ImageExporter, type ImageRequest, JPEG_QUALITY } from 'app/adapters/imageExporter';
+import { domToBlob } from 'modern-screenshot';
 import { downloadBlob } from './download';
+
+/** The properties that a print uses. By default, several hundred are copied for each element. */
+const COPIED_STYLE_PROPERTIES = `display position left top width height box-sizing overflow transform opacity
+  background-color border-width border-style border-color border-radius object-fit
+  color font-family font-size line-height text-align white-space`.split(/\s+/);
 
 async function downloadImage({ view, fileName }: ImageRequest): Promise<void> {
   // A react-native-web view is its DOM element.
@@ -13,6 +18,7 @@ async function downloadImage({ view, fileName }: ImageRequest): Promise<void> {
     width: parseFloat(width),
     height: parseFloat(height),
     scale: window.devicePixelRatio,
+    includeStyleProperties: COPIED_STYLE_PROPERTIES,
   });
   downloadBlob(blob, fileName);
 }

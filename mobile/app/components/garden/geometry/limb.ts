@@ -55,27 +55,36 @@ export function subdivideLimb(limb: Limb, maxSegmentLength: number): Limb {
   });
 }
 
+/** Returns the index of the end of the segment that holds `coordinate`, by binary search. */
+function findSegmentEndIndex(limb: Limb, axis: 'x' | 'y', coordinate: number): number {
+  const isAscending = limb[limb.length - 1][axis] > limb[0][axis];
+  let lowIndex = 1;
+  let highIndex = limb.length - 1;
+  while (lowIndex < highIndex) {
+    const index = (lowIndex + highIndex) >> 1;
+    const isBefore = isAscending ? limb[index][axis] < coordinate : limb[index][axis] > coordinate;
+    if (isBefore) lowIndex = index + 1;
+    else highIndex = index;
+  }
+  return lowIndex;
+}
+
 /** Returns the point of `limb` at `coordinate`, or the nearer end. `limb` must be monotonic along `axis`. */
 export function findLimbPoint(limb: Limb, axis: 'x' | 'y', coordinate: number): LimbPoint {
-  const direction = Math.sign(limb[limb.length - 1][axis] - limb[0][axis]);
-  let index = 1;
-  while (index < limb.length - 1 && direction * (limb[index][axis] - coordinate) < 0) index += 1;
-
-  const [start, end] = [limb[index - 1], limb[index]];
-  return interpolateLimbPoint(
-    start,
-    end,
-    clampValue((coordinate - start[axis]) / (end[axis] - start[axis]), 0, 1),
-  );
+  const endIndex = findSegmentEndIndex(limb, axis, coordinate);
+  const start = limb[endIndex - 1];
+  const end = limb[endIndex];
+  const fraction = (coordinate - start[axis]) / (end[axis] - start[axis]);
+  return interpolateLimbPoint(start, end, clampValue(fraction, 0, 1));
 }
 
 /** Returns the part of `limb` from `min` to `max` along `axis`, in no particular order. */
 export function sliceLimb(limb: Limb, axis: 'x' | 'y', min: number, max: number): LimbPoint[] {
-  return [
-    findLimbPoint(limb, axis, min),
-    findLimbPoint(limb, axis, max),
-    ...limb.filter((point) => point[axis] > min && point[axis] < max),
-  ];
+  const minIndex = findSegmentEndIndex(limb, axis, min);
+  const maxIndex = findSegmentEndIndex(limb, axis, max);
+  const points = limb.slice(Math.min(minIndex, maxIndex), Math.max(minIndex, maxIndex));
+  points.push(findLimbPoint(limb, axis, min), findLimbPoint(limb, axis, max));
+  return points;
 }
 
 export function getLowerEdge(bough: Limb, { left, right }: Span): number {

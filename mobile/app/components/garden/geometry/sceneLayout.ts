@@ -33,8 +33,11 @@ const VERTICAL_MARGIN = 10;
 const MIN_BEND_HEIGHT = 36;
 
 /** The least that a layout pass adds to a row's height, and to the upright part of its trunk. */
-const HEIGHT_STEP = 2;
+const HEIGHT_STEP = 4;
 const UPRIGHT_DEPTH_STEP = 12;
+
+/** Bounds the work for a viewport too small to hold any layout. A page usually needs about five passes. */
+const MAX_PASS_COUNT = 60;
 
 export interface SceneOptions extends Size {
   readonly seed: number;
@@ -173,8 +176,8 @@ export function layoutScene(options: SceneOptions): SceneLayout {
   }));
   let margins = 2 * VERTICAL_MARGIN;
 
-  // Each pass either fits or raises a demand, and figures have a maximum size, so the loop ends.
-  for (;;) {
+  // Each pass either fits or raises a demand.
+  for (let passCount = 1; ; passCount += 1) {
     const minHeights = demands.map(({ minHeight }) => minHeight);
     const rowHeights = distributeHeight(minHeights, options.height - margins, 1.6 * figureSize);
     const contentHeight = rowHeights.reduce((sum, rowHeight) => sum + rowHeight, margins);
@@ -190,22 +193,21 @@ export function layoutScene(options: SceneOptions): SceneLayout {
     const placedRows = placeRows(options, skeleton, metrics, height - VERTICAL_MARGIN);
     const placements = placedRows.flat();
 
-    const overflow =
-      getBottom(placements.flatMap(getOccupiedRects), { left: 0, right: width }) +
-      VERTICAL_MARGIN / 2 -
-      height;
+    const bottom = getBottom(placements.flatMap(getOccupiedRects), { left: 0, right: width });
+    const overflow = bottom + VERTICAL_MARGIN / 2 - height;
     const shortfalls = placedRows.map((_, rowIndex) => {
       const bendHeight = rowHeights[rowIndex] - (rows[rowIndex - 1]?.uprightDepth ?? 0);
       return Math.max(getMissingHeight(placedRows, rowIndex, skeleton), MIN_BEND_HEIGHT * unit - bendHeight);
     });
-    if (overflow <= 0 && Math.max(...shortfalls) <= 0 && !placements.some(touchesTrunk)) {
+    const doesFit = overflow <= 0 && Math.max(...shortfalls) <= 0 && !placements.some(touchesTrunk);
+    if (doesFit || passCount === MAX_PASS_COUNT) {
       return { ...skeleton, ...metrics, seed, width, height, placements };
     }
 
     if (overflow > 0) margins += overflow + HEIGHT_STEP;
     demands.forEach((demand, rowIndex) => {
-      if (shortfalls[rowIndex] > 0)
-        demand.minHeight = rowHeights[rowIndex] + shortfalls[rowIndex] + HEIGHT_STEP;
+      const shortfall = shortfalls[rowIndex];
+      if (shortfall > 0) demand.minHeight = rowHeights[rowIndex] + shortfall + HEIGHT_STEP;
       if (placedRows[rowIndex].some(touchesTrunk)) demand.uprightDepth += UPRIGHT_DEPTH_STEP * unit;
     });
   }

@@ -1,38 +1,45 @@
-import { clampValue, getAngle, movePoint, type Point } from 'app/components/drawing/plane';
+import { getAngle, movePoint } from 'app/components/drawing/plane';
 import { createRandom, type Random } from 'app/components/drawing/random';
-import { formatEllipse, formatPolygon } from 'app/components/drawing/svgPath';
+import { formatEllipse, formatPoint } from 'app/components/drawing/svgPath';
 import { type Limb, type LimbPoint, subdivideLimb } from 'app/components/garden/geometry/limb';
 import type { Layer } from 'app/components/garden/painting/layer';
 
 const INK_COLOR = '#3b2f27';
+const TWIG_COLOR = '#54443a';
 const WASH_COLOR = '#93806a';
 const HIGHLIGHT_COLOR = '#e2d5ba';
 const LICHEN_COLOR = '#9dbfa4';
+
+/** At a `unit` of 1. */
+const SECTION_SPACING = 8;
 
 interface Section extends LimbPoint {
   /** Angle of the line across the limb. */
   readonly normal: number;
 }
 
-/** Returns a signed distance from the centre line of a limb. */
-type GetOffset = (section: Section, index: number) => number;
+type BarkPart = 'ink' | 'wash' | 'shade' | 'grain' | 'highlight' | 'lichen';
 
 function getSections(limb: Limb): Section[] {
-  return limb.map((point, index) => ({
-    ...point,
-    normal: getAngle(limb[index - 1] ?? point, limb[index + 1] ?? point) + Math.PI / 2,
-  }));
+  return limb.map((point, index) => {
+    const normal = getAngle(limb[index - 1] ?? point, limb[index + 1] ?? point) + Math.PI / 2;
+    return { x: point.x, y: point.y, radius: point.radius, normal };
+  });
+}
+
+/** Returns the formatted points at a signed distance from the centre line. */
+function traceEdge(
+  sections: readonly Section[],
+  getOffset: (section: Section, index: number) => number,
+): string[] {
+  return sections.map((section, index) =>
+    formatPoint(movePoint(section, section.normal, getOffset(section, index))),
+  );
 }
 
 /** All ribbons wind the same way, so that overlapping ones merge under the non-zero fill rule. */
-function outlineRibbon(
-  sections: readonly Section[],
-  getMinOffset: GetOffset,
-  getMaxOffset: GetOffset,
-): string {
-  const traceEdge = (getOffset: GetOffset): Point[] =>
-    sections.map((section, index) => movePoint(section, section.normal, getOffset(section, index)));
-  return formatPolygon([...traceEdge(getMinOffset), ...traceEdge(getMaxOffset).reverse()]);
+function outlineRibbon(minEdge: readonly string[], maxEdge: readonly string[]): string {
+  return `M${minEdge.join('L')}L${maxEdge.slice().reverse().join('L')}Z`;
 }
 
 /** Returns a smooth, irregular function of an index, with values from -1 to 1. */
@@ -44,23 +51,27 @@ function createNoise(random: Random): (index: number) => number {
 
 /** Outlines tapering brush strokes along the grain. */
 function outlineStrokes(sections: readonly Section[], density: number, unit: number, random: Random): string {
-  return sections
-    .map((start, startIndex) => {
-      const strokeSections = sections.slice(startIndex, startIndex + Math.round(random.drawBetween(4, 10)));
-      if (start.radius < 2 * unit || strokeSections.length < 4) return '';
-      if (!random.drawChance((density * start.radius) / unit)) return '';
+  let path = '';
+  sections.forEach((middle, index) => {
+    if (middle.radius < 2 * unit || !random.drawChance((density * middle.radius) / unit)) return;
+    // A long stroke would leave a thin limb at its joints.
+    const reach = Math.ceil(random.drawBetween(0.1, middle.radius / (4 * unit)));
+    if (index < reach || index + reach >= sections.length) return;
 
-      const position = random.drawBetween(-0.7, 0.7);
-      const drift = random.drawBetween(-0.06, 0.06);
-      const halfWidth = random.drawBetween(0.2, 0.55) * Math.sqrt(0.3 * start.radius * unit);
-      const getEdge =
-        (side: number): GetOffset =>
-        ({ radius }, index) =>
-          clampValue(position + drift * index, -0.75, 0.75) * radius +
-          side * halfWidth * Math.sin((Math.PI * index) / (strokeSections.length - 1));
-      return outlineRibbon(strokeSections, getEdge(-1), getEdge(1));
-    })
-    .join('');
+    const position = random.drawBetween(-0.65, 0.65);
+    const drift = random.drawBetween(-0.12, 0.12);
+    const [start, center, end] = [-1, 0, 1].map((step) => {
+      const section = sections[index + step * reach];
+      return movePoint(section, section.normal, (position + step * drift) * section.radius);
+    });
+    const control = { x: 2 * center.x - (start.x + end.x) / 2, y: 2 * center.y - (start.y + end.y) / 2 };
+    const width = random.drawBetween(0.4, 1.1) * Math.sqrt(0.3 * middle.radius * unit);
+    const formatControl = (side: number): string =>
+      formatPoint(movePoint(control, middle.normal, side * width));
+    const startText = formatPoint(start);
+    path += `M${startText}Q${formatControl(-1)} ${formatPoint(end)}Q${formatControl(1)} ${startText}Z`;
+  });
+  return path;
 }
 
 /** Outlines the clusters of dots with which painters of the Kano school mark lichen. */
@@ -81,37 +92,48 @@ function outlineLichen(sections: readonly Section[], unit: number, random: Rando
     .join('');
 }
 
-function paintLimb(
-  limb: Limb,
+/** Traces the outline, the limit of the wash and the limit of the shade along one side of a limb. */
+function traceSide(
+  sections: readonly Section[],
+  side: 1 | -1,
   unit: number,
   random: Random,
-): Record<'ink' | 'wash' | 'shade' | 'grain' | 'highlight' | 'lichen', string> {
-  const sections = getSections(subdivideLimb(limb, 6 * unit));
-  const createEdges = (side: number): { outer: GetOffset; inner: GetOffset; shade: GetOffset } => {
-    const [getRoughness, getPressure, getShadeDepth] = [0, 1, 2].map(() => createNoise(random));
-    const getRadius: GetOffset = ({ radius }, index) => radius * (1 + 0.09 * getRoughness(index));
-    return {
-      outer: (section, index) => side * getRadius(section, index),
-      // The wash stops short of the edge by a varying width, which leaves a brush-like contour of ink.
-      inner: (section, index) =>
-        side * Math.max(0, getRadius(section, index) - (0.8 + 0.55 * getPressure(index)) * unit),
-      shade: (section, index) => {
-        // Light falls from the upper left.
-        const exposure = side * Math.cos(section.normal - Math.PI / 4);
-        return side * section.radius * Math.min(0.9, 0.5 - 0.45 * exposure + 0.28 * getShadeDepth(index));
-      },
-    };
-  };
-  const [min, max] = [createEdges(-1), createEdges(1)];
-
+): Record<'outer' | 'inner' | 'shade', string[]> {
+  const [getRoughness, getPressure, getShadeDepth] = [0, 1, 2].map(() => createNoise(random));
+  const radii = sections.map(({ radius }, index) => radius * (1 + 0.1 * getRoughness(index)));
   return {
-    ink: outlineRibbon(sections, min.outer, max.outer),
-    wash: outlineRibbon(sections, min.inner, max.inner),
-    shade: outlineRibbon(sections, min.outer, min.shade) + outlineRibbon(sections, max.shade, max.outer),
-    grain: outlineStrokes(sections, 0.08, unit, random),
-    highlight: outlineStrokes(sections, 0.06, unit, random),
+    outer: traceEdge(sections, (_, index) => side * radii[index]),
+    // The wash stops short of the outline by a varying width, which leaves a brush-like contour of ink.
+    inner: traceEdge(
+      sections,
+      (_, index) => side * Math.max(0, radii[index] - (0.8 + 0.55 * getPressure(index)) * unit),
+    ),
+    shade: traceEdge(sections, ({ normal, radius }, index) => {
+      // Light falls from the upper left.
+      const darkness = side * Math.cos(normal - Math.PI / 4);
+      return side * radius * Math.min(0.88, 0.5 - 0.45 * darkness + 0.28 * getShadeDepth(index));
+    }),
+  };
+}
+
+function paintLimb(limb: Limb, unit: number, random: Random): Record<BarkPart, string> {
+  const sections = getSections(subdivideLimb(limb, SECTION_SPACING * unit));
+  const min = traceSide(sections, -1, unit, random);
+  const max = traceSide(sections, 1, unit, random);
+  return {
+    ink: outlineRibbon(min.outer, max.outer),
+    wash: outlineRibbon(min.inner, max.inner),
+    shade: outlineRibbon(min.outer, min.shade) + outlineRibbon(max.shade, max.outer),
+    grain: outlineStrokes(sections, 0.1, unit, random),
+    highlight: outlineStrokes(sections, 0.08, unit, random),
     lichen: outlineLichen(sections, unit, random),
   };
+}
+
+function outlineTwig(twig: Limb): string {
+  const sections = getSections(twig);
+  const [minEdge, maxEdge] = [-1, 1].map((side) => traceEdge(sections, ({ radius }) => side * radius));
+  return outlineRibbon(minEdge, maxEdge);
 }
 
 /** Paints `limbs` with contour, wash and texture, and `twigs` as single strokes of ink. */
@@ -122,19 +144,10 @@ export function paintBark(
   unit: number,
 ): Layer[] {
   const parts = limbs.map((limb, index) => paintLimb(limb, unit, createRandom(seed, 20, index)));
-  const joinParts = (key: keyof (typeof parts)[number]): string => parts.map((part) => part[key]).join('');
-  const twigPath = twigs
-    .map((twig) =>
-      outlineRibbon(
-        getSections(twig),
-        ({ radius }) => -radius,
-        ({ radius }) => radius,
-      ),
-    )
-    .join('');
+  const joinParts = (key: BarkPart): string => parts.map((part) => part[key]).join('');
 
   return [
-    { name: 'twigs', path: twigPath, fill: '#54443a' },
+    { name: 'twigs', path: twigs.map(outlineTwig).join(''), fill: TWIG_COLOR },
     { name: 'barkInk', path: joinParts('ink'), fill: INK_COLOR },
     { name: 'barkWash', path: joinParts('wash'), fill: WASH_COLOR },
     { name: 'barkHighlight', path: joinParts('highlight'), fill: HIGHLIGHT_COLOR, opacity: 0.5 },
