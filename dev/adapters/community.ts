@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { CommunityAdapters } from 'app/adapters/community';
 import { createHttpCommunityApi } from 'app/community/httpCommunityApi';
 import { createConnectivitySubscriber } from 'app/native/connectivity';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import { createCommunity, type Community } from './support/community';
 import { compose, getComposeOptions, submitShare, typePublicText } from './support/compose';
-import { goBack, pressButton, pressControl, signIn, signOut, zh } from './support/interactions';
+import { goBack, openTab, pressButton, pressControl, signIn, signOut, zh } from './support/interactions';
 
 jest.useFakeTimers();
 
@@ -95,10 +95,10 @@ it('warns when the device cannot store it', async () => {
 });
 
 it('is cleared from an open form once another tab has submitted it', async () => {
-  await pressControl('tab', /^鸟园/);
+  await openTab('garden');
   await pressButton(zh.garden.share.title);
   await pressButton(zh.garden.share.plaza);
   await submitShare();
-  await pressControl('tab', zh.common.tabs.plaza);
+  await openTab('plaza');
   expect(screen.getByText('已选 0 / 30')).toBeVisible();
 });

@@ -2,7 +2,6 @@ import { focusManager } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-
 import {
   createAccountController,
   type AccountController,

@@ -1,6 +1,5 @@
 import type { Session, SignInRequest, SignUpRequest } from '@songbough/contract';
 import { createStore, type StoreApi } from 'zustand';
-
 import type { CommunityAdapters } from 'app/adapters/community';
 import type { SendAsMember } from 'app/community/communityApi';
 import { CommunityError, getErrorCode, isOutcomeUnknown } from 'app/community/communityError';

@@ -1,6 +1,5 @@
 import { sessionSchema } from '@songbough/contract';
 import { z } from 'zod';
-
 import type { KeyValueStorage } from 'app/adapters/community';
 import { readStoredJson } from 'app/community/storedJson';
 import { createSerialQueue } from 'app/domain/serialQueue';

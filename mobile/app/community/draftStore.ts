@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { KeyValueStorage } from 'app/adapters/community';
 import { readStoredJson } from 'app/community/storedJson';
 

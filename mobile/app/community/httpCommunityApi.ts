@@ -18,7 +18,6 @@ import {
   type AxiosResponse,
 } from 'axios';
 import type { ZodType } from 'zod';
-
 import type { CommunityApi } from 'app/community/communityApi';
 import { CommunityError, type CommunityErrorCode } from 'app/community/communityError';
 

@@ -1,7 +1,6 @@
 import type { FeedShare, LikeState } from '@songbough/contract';
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
-
 import type { MemberActions } from 'app/community/memberActions';
 import type { MemberQueries } from 'app/community/memberQueries';
 import { updateCachedShares } from 'app/community/sharePages';

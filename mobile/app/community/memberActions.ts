@@ -1,6 +1,5 @@
 import type { CreateShareRequest, LikeState, OwnSharePage, ReportReason } from '@songbough/contract';
 import type { QueryClient } from '@tanstack/react-query';
-
 import type { SendAsMember } from 'app/community/communityApi';
 import { getErrorCode, isOutcomeUnknown } from 'app/community/communityError';
 import type { DraftStore } from 'app/community/draftStore';

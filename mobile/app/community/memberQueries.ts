@@ -8,7 +8,6 @@ import {
   type UnusedSkipTokenInfiniteOptions,
   type UnusedSkipTokenOptions,
 } from '@tanstack/react-query';
-
 import type { SendAsMember } from 'app/community/communityApi';
 
 type Cursor = string | null;

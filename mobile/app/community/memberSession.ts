@@ -1,5 +1,4 @@
 import type { Member } from '@songbough/contract';
-
 import type { KeyValueStorage } from 'app/adapters/community';
 import type { SendAsMember } from 'app/community/communityApi';
 import { openDraftStore, type DraftStore } from 'app/community/draftStore';

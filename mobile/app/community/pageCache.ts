@@ -1,7 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-
 import type { KeyValueStorage } from 'app/adapters/community';
 
 const STORAGE_KEY = 'community.pages';

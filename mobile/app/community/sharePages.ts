@@ -1,5 +1,4 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-
 import type { PagedQuery, SharePage } from 'app/community/memberQueries';
 
 /** Applies `update` to the shares of every cached page of `query`, without making the pages count as fresh. */

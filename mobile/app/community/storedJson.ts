@@ -1,5 +1,4 @@
 import type { ZodType } from 'zod';
-
 import type { KeyValueStorage } from 'app/adapters/community';
 
 /** Returns the JSON value stored under `key`, or null when it is absent, unreadable or rejected by `schema`. */

@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-
 import type { CommunityAdapters } from 'app/adapters/community';
 
 /** Call once: `NetInfo.configure` drops existing subscribers. */

@@ -1,5 +1,4 @@
 import * as SecureStore from 'expo-secure-store';
-
 import type { KeyValueStorage } from 'app/adapters/community';
 
 // THIS_DEVICE_ONLY stops a token from being restored to another iPhone from a backup.

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RESOURCES } from 'app/locales/resources';
+import { Platform } from 'react-native';
 import { FAKE_PASSWORD } from '../../fake/createFakeServer';
 import { flushTasks } from './community';
 
@@ -42,4 +43,9 @@ export async function signOut() {
 
 export function goBack() {
   return pressButton(zh.common.back);
+}
+
+export function openTab(tab: keyof typeof zh.common.tabs) {
+  // React Navigation gives its tabs the button role on iOS.
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`^${zh.common.tabs[tab]}`));
 }

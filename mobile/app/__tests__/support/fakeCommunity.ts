@@ -1,5 +1,4 @@
 import { AxiosError } from 'axios';
-
 import { createHttpCommunityApi } from 'app/community/httpCommunityApi';
 
 export function createMemoryStorage() {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'app/components/common/Button';
 import { EmptyState } from 'app/components/common/EmptyState';
 import { ScrollContent } from 'app/components/common/ScrollContent';
-import { GardenScene } from 'app/components/garden/scene/GardenScene';
 import { useMeasuredSize } from 'app/components/drawing/useMeasuredSize';
+import { GardenScene } from 'app/components/garden/scene/GardenScene';
 import { OfflineBanner } from 'app/components/plaza/OfflineBanner';
 import { useStackNavigation } from 'app/navigation/routes';
 import { useServices } from 'app/services';
@@ -13,16 +13,20 @@ import { SPACING } from 'app/theme/metrics';
 
 const PICTURED_SPECIES_IDS = ['tarsiger-cyanurus', 'upupa-epops', 'alcedo-atthis'];
 
+/** The scene may give each bird its own row, and scrolls when its rows have less height than this. */
+const HEIGHT_PER_BIRD = 140;
+
 function InvitationScene(): ReactElement {
   const navigation = useStackNavigation();
   const { catalogue } = useServices();
   const [size, updateSize] = useMeasuredSize();
+  const birdCount = Math.floor((size?.height ?? 0) / HEIGHT_PER_BIRD);
   const birds = useMemo(
     () =>
-      PICTURED_SPECIES_IDS.flatMap((speciesId) => catalogue.findSpecies(speciesId) ?? []).map(
-        (species, slot) => ({ species, slot }),
-      ),
-    [catalogue],
+      PICTURED_SPECIES_IDS.slice(0, birdCount)
+        .flatMap((speciesId) => catalogue.findSpecies(speciesId) ?? [])
+        .map((species, slot) => ({ species, slot })),
+    [birdCount, catalogue],
   );
 
   return (

@@ -17,7 +17,7 @@ export const plaza: Translation<typeof zh> = {
   invitation: {
     title: 'みんなが聴いた鳥たち',
     message:
-      'ログインすると、広場の閲覧、いいね、投稿ができます。電話番号もメールも不要です。庭とメモは、この端末の外に出ません。',
+      'ログインすると広場を見たり投稿したりできます。電話番号もメールも不要で、庭とメモは送信されません。',
   },
   feed: {
     emptyTitle: '広場はまだ静かです',
@@ -74,8 +74,8 @@ export const plaza: Translation<typeof zh> = {
   compose: {
     title: '広場に投稿',
     steps: '手順',
-    birdsStep: '1 カードを選ぶ',
-    textStep: '2 文章を書く',
+    birdsStep: '1 カード',
+    textStep: '2 文章',
     search: '解放したカードを検索',
     noMatchTitle: '見つかりません',
     noMatchMessage: 'ここに並ぶのは解放したカードだけです。別の名前でお試しください。',
@@ -96,7 +96,7 @@ export const plaza: Translation<typeof zh> = {
     previewNoText: '（公開する文章）',
     neverSent: '録音、メモ、確認日、位置情報、選んでいないカードは送信されません。',
     reviewRules: 'ルールを読んで送信',
-    acceptRules: 'コミュニティルールを読み、同意します',
+    acceptRules: 'ルールを読み、同意します',
     submit: '送信',
     submitFailed: '{{reason}}下書きは残っています。',
     unconfirmed: '送信できたか確認できません。再試行しても二重には投稿されません。',
