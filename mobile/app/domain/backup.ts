@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { Card } from 'app/domain/card';
 import { normalizeNote } from 'app/domain/note';
 

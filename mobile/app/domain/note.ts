@@ -27,7 +27,7 @@ export function countExcessCharacters(editedNote: string, savedNote: string): nu
 
 /** Appends to `localNote` the paragraphs (lines) of `importedNote` that it does not have. Nothing is cut. */
 export function joinNotes(localNote: string, importedNote: string): string {
-  if (localNote === '') return importedNote;
+  if (localNote === '' || localNote === importedNote) return importedNote;
 
   const localParagraphs = new Set(localNote.split('\n').map((line) => line.trim()));
   const addition = importedNote

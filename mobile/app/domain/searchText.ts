@@ -3,8 +3,8 @@ import type { Species } from 'app/domain/species';
 /** Increment when `buildSearchText` changes its output, so that stored search text is rebuilt. */
 export const SEARCH_TEXT_VERSION = 1;
 
-/** Surrounds each key in a search text. It is whitespace, which no normalized key contains. */
-export const KEY_SEPARATOR = '\n';
+/** Surrounds each key in a search text. No key contains it. */
+export const KEY_SEPARATOR = '|';
 
 /** Code point distance from a hiragana letter to its katakana counterpart. */
 const KANA_OFFSET = 0x60;
@@ -22,11 +22,16 @@ function convertToHiragana(text: string): string {
 }
 
 /** Removes the differences of case, character width, kana script, tone marks and spacing. */
-export function normalizeSearchKey(text: string): string {
+function foldText(text: string): string {
   const unaccented = text.normalize('NFKD').replace(LATIN_DIACRITICS, '').normalize('NFC');
   return convertToKatakana(unaccented.toLowerCase())
     .replace(TONE_NUMBERS, '$1')
     .replace(SYLLABLE_SEPARATORS, '');
+}
+
+/** Converts a query to the form of the keys in a search text. */
+export function normalizeSearchKey(query: string): string {
+  return foldText(query).replaceAll(KEY_SEPARATOR, '');
 }
 
 /** Returns the pinyin as written, with ü as the v of pinyin keyboards, and as initials (btb for 白头鹎). */
@@ -39,8 +44,8 @@ function listPinyinSpellings(pinyin: string): string[] {
 export function buildSearchText(species: Species): string {
   const names = [species.commonNameZh, species.commonNameJa, species.scientificName];
   if (species.pinyin !== null) names.push(...listPinyinSpellings(species.pinyin));
-  const keys = [...new Set(names)].filter((name) => name !== null).map(normalizeSearchKey);
-  return KEY_SEPARATOR + keys.join(KEY_SEPARATOR) + KEY_SEPARATOR;
+  // Folded once, because `normalize` is a native call in Hermes.
+  return foldText(['', ...names.filter((name) => name !== null), ''].join(KEY_SEPARATOR));
 }
 
 /** Returns the spellings of `query` to look for in notes, which are stored as typed. */

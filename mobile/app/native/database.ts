@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-
 import type { Database } from 'app/adapters/database';
 
 const DATABASE_NAME = 'garden.db';

@@ -1,5 +1,4 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-
 import { useServices } from 'app/services';
 import { openStorage, type Storage } from 'app/storage/openStorage';
 import { useRequiredContext } from 'app/useRequiredContext';

@@ -44,7 +44,11 @@ export async function upsertCards(database: Database, cards: readonly Card[]): P
     await database.executeStatement(
       `INSERT INTO cards
          (id, species_id, unlocked, source, first_confirmed_at, confirm_count, garden_page, slot, updated_at, note)
-       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}
+       SELECT value ->> 'id', value ->> 'speciesId', value ->> 'unlocked', value ->> 'source',
+              value ->> 'firstConfirmedAt', value ->> 'confirmCount', value ->> 'gardenPage', value ->> 'slot',
+              value ->> 'updatedAt', value ->> 'note'
+       FROM json_each(?)
+       WHERE true -- Without a WHERE clause, SQLite parses ON as a join constraint.
        ON CONFLICT (species_id) DO UPDATE SET
          unlocked = excluded.unlocked,
          source = excluded.source,
@@ -54,18 +58,7 @@ export async function upsertCards(database: Database, cards: readonly Card[]): P
          slot = excluded.slot,
          updated_at = excluded.updated_at,
          note = excluded.note`,
-      batch.flatMap((card) => [
-        card.id,
-        card.speciesId,
-        Number(card.unlocked),
-        card.source,
-        card.firstConfirmedAt,
-        card.confirmCount,
-        card.gardenPage,
-        card.slot,
-        card.updatedAt,
-        card.note,
-      ]),
+      [JSON.stringify(batch)],
     );
   }
 }

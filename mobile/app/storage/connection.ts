@@ -4,6 +4,7 @@ import { createSerialQueue } from 'app/domain/serialQueue';
 type RunTask = <Result>(task: (database: Database) => Promise<Result>) => Promise<Result>;
 
 export interface Connection {
+  /** For reads, and for a single write, which is atomic by itself. */
   readonly runQuery: RunTask;
   /** Commits when the task resolves, and rolls back when the task or the commit rejects. */
   readonly runTransaction: RunTask;

@@ -32,13 +32,14 @@ function insertSpecies(database: Database, batch: readonly Species[]): Promise<v
   return database.executeStatement(
     `INSERT INTO species
        (id, common_name_zh, common_name_ja, scientific_name, model_label, illustration_asset, pinyin, search_text)
-     VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
-    batch.flatMap((species) => [...listCatalogueValues(species), buildSearchText(species)]),
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
+     FROM json_each(?)`,
+    [JSON.stringify(batch.map((species) => [...listCatalogueValues(species), buildSearchText(species)]))],
   );
 }
 
 /**
- * Makes the species table equal to `allSpecies`, unless it already is. Each batch has its own transaction, so
+ * Makes the species table equal to `allSpecies`, unless it already is. Each batch is queued separately, so
  * another write waits for one batch at most. The checksum is written last, so an interrupted fill restarts.
  */
 export async function fillSpeciesTable(
@@ -55,9 +56,9 @@ export async function fillSpeciesTable(
     database.executeScript('DELETE FROM species_checksum; DELETE FROM species;'),
   );
   for (const batch of splitIntoBatches(allSpecies)) {
-    await connection.runTransaction((database) => insertSpecies(database, batch));
+    await connection.runQuery((database) => insertSpecies(database, batch));
   }
-  await connection.runTransaction((database) =>
+  await connection.runQuery((database) =>
     database.executeStatement('INSERT INTO species_checksum (checksum) VALUES (?)', [checksum]),
   );
 }

@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-
 import type { CardSummary } from 'app/domain/card';
 import type { IdentificationSession } from 'app/domain/identification';
 import type { SpeciesId } from 'app/domain/species';

@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-
 import type { Settings } from 'app/domain/settings';
 import type { SettingsStore } from 'app/storage/settingsStore';
 import { useStorage } from 'app/storage/StorageProvider';

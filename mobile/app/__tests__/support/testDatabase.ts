@@ -1,5 +1,4 @@
 import Sqlite from 'better-sqlite3';
-
 import type { Database, SqlValue } from 'app/adapters/database';
 
 /** Opens real SQLite in memory: empty, or holding a copy of the database file `source`. A path opens that file. */

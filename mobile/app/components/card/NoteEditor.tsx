@@ -10,11 +10,11 @@ import { Banner } from 'app/components/common/Banner';
 import { countExcessCharacters, MAX_NOTE_LENGTH, normalizeNote } from 'app/domain/note';
 import type { SpeciesId } from 'app/domain/species';
 import { getNoteStatus, type NoteDraft } from 'app/storage/noteDraft';
-import { MIN_TARGET_SIZE, SPACING } from 'app/theme/metrics';
+import { SPACING } from 'app/theme/metrics';
 import { TEXT_SIZES } from 'app/theme/typography';
 import { createThemedStyles, usePalette } from 'app/theme/useTheme';
 
-const MIN_EDITOR_HEIGHT = 148;
+const MIN_INPUT_HEIGHT = 108;
 
 interface DraftProps {
   readonly draft: NoteDraft;
@@ -116,7 +116,6 @@ export function NoteEditor({ speciesId, maxHeight }: NoteEditorProps): ReactElem
 
 const useStyles = createThemedStyles((palette) => ({
   editor: {
-    minHeight: MIN_EDITOR_HEIGHT,
     backgroundColor: palette.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: palette.separator,
@@ -133,7 +132,7 @@ const useStyles = createThemedStyles((palette) => ({
   input: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: MIN_TARGET_SIZE,
+    minHeight: MIN_INPUT_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,

@@ -60,7 +60,7 @@ export function SpeciesPlate({ species, state }: SpeciesPlateProps): ReactElemen
         ) : (
           <LabelPlate species={species} {...artworkProps} />
         )}
-        <View style={styles.caption}>
+        <View style={[styles.caption, !illustration && styles.labelCaption]}>
           <SpeciesNames species={species} />
           <View style={styles.rule} />
           <AppText centered size="caption1" color="secondaryInk">
@@ -88,6 +88,7 @@ const useStyles = createThemedStyles((palette) => ({
   frame: { overflow: 'hidden', borderWidth: FRAME_BORDER_WIDTH, borderColor: palette.paperRule },
   restoredFrame: { borderStyle: 'dashed', borderColor: palette.secondaryInk },
   caption: { alignItems: 'center', paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  labelCaption: { paddingTop: SPACING.md },
   rule: { width: 28, height: 1, marginVertical: SPACING.sm, backgroundColor: palette.paperRule },
   seal: { position: 'absolute', top: SPACING.md, right: SPACING.md, pointerEvents: 'none' },
 }));

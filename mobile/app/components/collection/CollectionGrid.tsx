@@ -52,7 +52,6 @@ export function CollectionGrid({
   );
 
   function scrollToSection(sectionIndex: number): void {
-    setIsIndexVisible(false);
     void listRef.current?.scrollToIndex({ index: headerIndexes[sectionIndex], animated: false });
   }
 

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeSection } from 'app/components/collection/describeSection';
 import { Icon } from 'app/components/common/Icon';
@@ -12,6 +12,7 @@ import { SPACING } from 'app/theme/metrics';
 interface SectionIndexSheetProps {
   readonly visible: boolean;
   readonly sections: readonly CollectionSection[];
+  /** Called after the sheet has closed: closing returns the focus to the list, which would scroll it again. */
   readonly onSelect: (sectionIndex: number) => void;
   readonly onClose: () => void;
 }
@@ -23,9 +24,20 @@ export function SectionIndexSheet({
 }: SectionIndexSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const selectedIndex = useRef<number | null>(null);
+
+  function selectSection(sectionIndex: number): void {
+    selectedIndex.current = sectionIndex;
+    sheetProps.onClose();
+  }
+
+  function reportSelection(): void {
+    if (selectedIndex.current !== null) onSelect(selectedIndex.current);
+    selectedIndex.current = null;
+  }
 
   return (
-    <Sheet title={t('collection.index')} {...sheetProps}>
+    <Sheet title={t('collection.index')} onHidden={reportSelection} {...sheetProps}>
       {sections.map((section, sectionIndex) => {
         const { title, total, isComplete } = describeSection(section, language, t);
         return (
@@ -35,7 +47,7 @@ export function SectionIndexSheet({
               label={title}
               value={total}
               accessory={isComplete ? <Icon name="check-decagram" size={20} color="success" /> : undefined}
-              onPress={() => onSelect(sectionIndex)}
+              onPress={() => selectSection(sectionIndex)}
             />
           </Fragment>
         );

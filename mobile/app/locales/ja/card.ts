@@ -6,16 +6,16 @@ export const card: Translation<typeof zh> = {
   speciesTitle: '鳥の情報',
   textOnly: '文字の記録',
   checklists: {
-    both: '日本・中国で記録あり',
+    both: '日本と中国で記録あり',
     china: '中国で記録あり',
     japan: '日本で記録あり',
-    neither: '日本・中国の目録になし',
+    neither: '日本と中国の目録になし',
   },
   seal: { unlocked: '初音', restored: '旧蔵' },
   state: { unlocked: '解放済み', restored: 'バックアップから復元、未解放', uncollected: '未収集' },
   restoredNotice:
     'バックアップから復元した未解放のカードです。この端末でもう一度声を聴いて確認すると解放され、広場に投稿できます。',
-  uncollectedNotice: 'マイクで声を聴いて確認すると、庭にやってきます。見るだけではカードは解放されません。',
+  uncollectedNotice: '声を聴いて確認すると、庭にやってきます。\n見るだけではカードは解放されません。',
   disclaimer: '「解放」は識別結果を確認したしるしです。野外で出会った証明や、学術的な記録ではありません。',
   firstConfirmed: '初めて確認した日',
   confirmations: '確認回数',
@@ -36,7 +36,7 @@ export const card: Translation<typeof zh> = {
     saved: '保存済み',
     saving: '保存中…',
     unsaved: '未保存',
-    tooLong: '{{excess}}文字超えています。短くすると保存されます。',
+    tooLong: '{{excess}}文字多いため、保存できません。',
     joinedOverLimit:
       'バックアップとの統合で{{limit}}文字を超えました。全文が残っています。短くはできますが、これ以上長くはできません。',
     saveFailed:

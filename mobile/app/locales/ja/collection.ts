@@ -35,7 +35,7 @@ export const collection: Translation<typeof zh> = {
     clear: '検索をクリア',
     resultTotal: '{{total}}種見つかりました',
     emptyTitle: '見つかりませんでした',
-    emptyMessage: '和名はひらがなかカタカナで入力してください。名前の一部や学名でも探せます。',
+    emptyMessage: '和名は、かなで入力してください。\n名前の一部や学名でも探せます。',
     filteredMessage: '検索に一致する{{total}}種が、絞り込みで非表示になっています。',
     failedTitle: '検索できませんでした',
     failedMessage: '端末の空き容量を確認して、もう一度お試しください。',

@@ -11,7 +11,7 @@ export const card = {
   seal: { unlocked: '已闻', restored: '旧藏' },
   state: { unlocked: '已解锁', restored: '从备份恢复，尚未解锁', uncollected: '尚未收录' },
   restoredNotice: '这张鸟卡来自备份，尚未解锁。用这台设备再次听到并确认它，即可解锁并分享到广场。',
-  uncollectedNotice: '用麦克风听到它并确认，它就会飞进你的鸟园。浏览不会解锁鸟卡。',
+  uncollectedNotice: '用麦克风听到它并确认，它就会飞进你的鸟园。\n浏览不会解锁鸟卡。',
   disclaimer: '“解锁”只表示你确认过一次识别结果，不是野外遇见的证明，也不是科学记录。',
   firstConfirmed: '首次确认',
   confirmations: '确认次数',

@@ -57,9 +57,12 @@ describe('names', () => {
     expect(await findSpecies(query)).toEqual([expected]);
   });
 
-  test.each(['%', '_', "'", '"', '\\', '.*', ' ', 'マカモ', '鹎シロ'])('do not match %j', async (query) => {
-    expect(await findSpecies(query, [{ speciesId: BULBUL.id, note: '池塘 边' }])).toEqual([]);
-  });
+  test.each(['%', '_', '|', "'", '"', '\\', '.*', ' ', 'マカモ', '鹎シロ'])(
+    'do not match %j',
+    async (query) => {
+      expect(await findSpecies(query, [{ speciesId: BULBUL.id, note: '池塘 边' }])).toEqual([]);
+    },
+  );
 });
 
 describe('notes', () => {

@@ -66,7 +66,7 @@ test('a refill keeps the card of a removed species', async () => {
 test('an interrupted fill is completed by the next attempt', async () => {
   const database = createFaultyDatabase(await openTestDatabase());
   const { search } = await openWithSpecies(database, MANY_SPECIES);
-  database.failWriteAfter(8);
+  database.failWriteAfter(4);
   await expect(search.prepareIndex()).rejects.toThrow(DISK_FULL_MESSAGE);
   await search.prepareIndex();
   expect(await countSpeciesRows(database)).toBe(1000);

@@ -12,7 +12,7 @@ import { createSession, openTestStorage } from 'app/storage/__tests__/support';
 import type { GardenStore } from 'app/storage/gardenStore';
 
 // Enough species for an import of several batches.
-const importedSpecies = Array.from({ length: 600 }, (_, index) => createSpecies(`Avis importata${index}`));
+const importedSpecies = Array.from({ length: 1100 }, (_, index) => createSpecies(`Avis importata${index}`));
 const catalogue = createCatalogue({
   ...fixtureAssets.catalogue,
   species: [BULBUL, KINGFISHER, WHITE_EYE, ...importedSpecies],
@@ -88,7 +88,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, runOperation) => {
 test('an import that meets a real SQLITE_FULL leaves the garden unchanged', async () => {
   const { database, garden } = await openFaultyGarden();
   const expected = await garden.readAllCards();
-  await database.executeScript('PRAGMA max_page_count = 35');
+  await database.executeScript('PRAGMA max_page_count = 55');
 
   await expect(garden.importCards(importedCards)).rejects.toMatchObject({ code: 'SQLITE_FULL' });
 
