@@ -4,6 +4,7 @@ import { downloadBlob } from './download';
 
 /** The properties that a print uses. By default, several hundred are copied for each element. */
 const COPIED_STYLE_PROPERTIES = `display position left top width height box-sizing overflow transform opacity
+  flex-direction justify-content align-items margin padding
   background-color border-width border-style border-color border-radius object-fit
   color font-family font-size line-height text-align white-space`.split(/\s+/);
 

@@ -24,6 +24,16 @@ async function inspectImage(bytes: Buffer) {
   return { width: info.width, height: info.height, qrText: qrCode?.data ?? null, plumagePixelCount };
 }
 
+/** Returns the largest difference in any colour channel between two images, both reduced to a coarse grid. */
+async function getMaxDifference(first: Buffer, second: Buffer) {
+  const [firstPixels, secondPixels] = await Promise.all(
+    [first, second].map((bytes) =>
+      sharp(bytes).removeAlpha().resize(32, 32, { fit: 'fill' }).raw().toBuffer(),
+    ),
+  );
+  return Math.max(...Array.from(firstPixels, (value, index) => Math.abs(value - secondPixels[index])));
+}
+
 test('exported images have their full size, the illustration and an optional QR code', async ({ page }) => {
   await openApp(page, {
     cards: [{ speciesId: 'alcedo-atthis' }, { speciesId: 'zosterops-japonicus' }],
@@ -38,7 +48,7 @@ test('exported images have their full size, the illustration and an optional QR 
     await auditScreen(page);
 
     const image = await inspectImage(await saveImage(page));
-    expect(image).toMatchObject({ width: 1440, height: 1920, qrText: QR_URL });
+    expect(image).toMatchObject({ width: 1200, height: 1600, qrText: QR_URL });
     expect(image.plumagePixelCount).toBeGreaterThan(5000);
   });
 
@@ -57,7 +67,13 @@ test('exported images have their full size, the illustration and an optional QR 
     await page.getByRole('switch', { name: zh.image.qrCode }).click();
 
     const image = await inspectImage(await saveImage(page));
-    expect(image).toMatchObject({ width: 1440, height: 1440, qrText: null });
+    expect(image).toMatchObject({ width: 1200, height: 1200, qrText: null });
     expect(image.plumagePixelCount).toBeGreaterThan(300);
+  });
+
+  await test.step('the preview is what gets saved', async () => {
+    const preview = await page.getByRole('img', { name: zh.garden.title }).screenshot();
+
+    expect(await getMaxDifference(preview, await saveImage(page))).toBeLessThan(24);
   });
 });

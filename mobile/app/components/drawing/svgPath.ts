@@ -17,9 +17,7 @@ export function formatPolygon(points: readonly Point[]): string {
 }
 
 export function formatEllipse(center: Point, radiusX: number, radiusY = radiusX): string {
-  const left = formatPoint({ x: center.x - radiusX, y: center.y });
-  const right = formatPoint({ x: center.x + radiusX, y: center.y });
-  // An arc scales undersized radii up to reach its end point, so rounding cannot flatten the halves.
-  const arc = `A0.1 ${((0.1 * radiusY) / radiusX).toFixed(3)} 0 0 1 `;
-  return `M${left}${arc}${right}${arc}${left}Z`;
+  const halfWidth = roundCoordinate(radiusX);
+  const arc = `a${halfWidth} ${roundCoordinate(radiusY)} 0 0 1 `;
+  return `M${formatPoint({ x: center.x - halfWidth, y: center.y })}${arc}${2 * halfWidth} 0${arc}${-2 * halfWidth} 0Z`;
 }

@@ -19,6 +19,25 @@ interface CardMove {
   readonly moveTo: (position: GardenPosition) => Promise<void>;
 }
 
+/** While a card of `sourcePage` is being moved, starts on that page and lets the back button cancel. */
+function useMoveMode(
+  sourcePage: number | undefined,
+  showPage: (gardenPage: number) => void,
+  endMove: () => void,
+): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (sourcePage === undefined) return undefined;
+      showPage(sourcePage);
+      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        endMove();
+        return true;
+      });
+      return () => backSubscription.remove();
+    }, [endMove, showPage, sourcePage]),
+  );
+}
+
 /** The move of a card to another slot. The route's `movingSpeciesId` parameter is its state. */
 export function useCardMove(
   { navigation, route }: ScreenProps<'Garden'>,
@@ -35,7 +54,6 @@ export function useCardMove(
 
   const movingSpeciesId = route.params?.movingSpeciesId;
   const card = movingSpeciesId === undefined ? undefined : cards.get(movingSpeciesId);
-  const sourcePage = card?.gardenPage;
 
   const endMove = useCallback(() => {
     setHasFailed(false);
@@ -44,17 +62,7 @@ export function useCardMove(
 
   useEffect(() => navigation.addListener('blur', endMove), [endMove, navigation]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (sourcePage === undefined) return undefined;
-      showPage(sourcePage);
-      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endMove();
-        return true;
-      });
-      return () => backSubscription.remove();
-    }, [endMove, showPage, sourcePage]),
-  );
+  useMoveMode(card?.gardenPage, showPage, endMove);
 
   async function moveTo(position: GardenPosition): Promise<void> {
     if (!card || isSaving.current) return;

@@ -33,7 +33,7 @@ export const BirdPicture = memo(function BirdPicture({
       <Painting layers={layers} width={width} height={height} scale={scale} />
       <PrintImage
         speciesId={species.id}
-        illustration={illustration}
+        image={illustration.detail}
         frame={frame}
         scale={scale}
         imageListener={imageListener}

@@ -20,6 +20,7 @@ interface GardenPictureProps extends PictureProps {
   readonly gardenPage: number;
 }
 
+/** Uses the cut-outs of the birds alone, never enlarged: a `detail` image has scenery, and cannot perch. */
 export const GardenPicture = memo(function GardenPicture({
   birds,
   gardenPage,
@@ -31,7 +32,7 @@ export const GardenPicture = memo(function GardenPicture({
   const language = useLanguage();
   const { assets } = useServices();
   const picture = getPictureRect(format);
-  const figures = birds.map((bird) => createFigure(bird, assets, language, 'detail'));
+  const figures = birds.map((bird) => createFigure(bird, assets, language));
   const { layout, layers, inscriptionRect } = composeScene(
     layoutGardenPicture(figures, gardenPage, picture),
     t('garden.inscription'),
@@ -53,7 +54,7 @@ export const GardenPicture = memo(function GardenPicture({
       <Fragment key={slot}>
         <PrintImage
           speciesId={species.id}
-          illustration={illustration}
+          image={illustration.thumbnail}
           frame={placement.frame}
           scale={scale}
           imageListener={imageListener}

@@ -10,10 +10,11 @@ export type PrintFormat = (typeof PRINT_FORMATS)[number];
 /** A print is the same in dark mode. */
 export const PRINT_PALETTE = PALETTES.light;
 
-export const EXPORT_PIXEL_WIDTH = 1440;
+const EXPORT_PIXEL_WIDTH = 1200;
 
 /** Prints are laid out in their own units, which do not depend on the device. */
 const PRINT_WIDTH = 480;
+export const PIXELS_PER_UNIT = EXPORT_PIXEL_WIDTH / PRINT_WIDTH;
 export const PRINT_MARGIN = 22;
 const FOOTER_HEIGHT = 98;
 
@@ -24,7 +25,7 @@ export const PRINT_SIZES: Readonly<Record<PrintFormat, Size>> = {
 
 /** Returns the points per print unit at which a print is `EXPORT_PIXEL_WIDTH` device pixels wide. */
 export function getPrintScale(pixelRatio: number): number {
-  return EXPORT_PIXEL_WIDTH / PRINT_WIDTH / pixelRatio;
+  return PIXELS_PER_UNIT / pixelRatio;
 }
 
 export function getPictureRect(format: PrintFormat): Rect {
@@ -43,7 +44,7 @@ const ZOOM_OUT_STEP = 1.05;
 export function layoutGardenPicture(figures: readonly Figure[], seed: number, picture: Size): SceneLayout {
   for (let zoom = 1; ; zoom *= ZOOM_OUT_STEP) {
     const size = { width: picture.width * zoom, height: picture.height * zoom };
-    const layout = layoutScene({ ...size, seed, figures, maxFigureSize: 0.36 * picture.height });
+    const layout = layoutScene({ ...size, seed, figures, pixelsPerUnit: PIXELS_PER_UNIT / zoom });
     if (layout.height <= size.height) return layout;
   }
 }

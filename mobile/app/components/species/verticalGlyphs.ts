@@ -7,7 +7,10 @@ const ROTATED_CHARACTERS = 'ー〜～－—…（）()「」-';
 /** A small kana sits low and centred in horizontal text, and at the upper right in vertical text. */
 const SMALL_KANA_OFFSET_EM = { x: 0.11, y: -0.15 };
 
-export interface VerticalGlyph {
+/** Lower-case letters sit below the middle of their line. */
+const LATIN_OFFSET_EM = 0.1;
+
+interface VerticalGlyph {
   /** One character, or a whole column of Latin text. */
   readonly text: string;
   /** Centre of the glyph in ems: `x` from the block's centre line, `y` from its top. */
@@ -23,7 +26,9 @@ export function layoutVerticalGlyphs(columns: readonly string[]): VerticalGlyph[
   return columns.flatMap((column, columnIndex) => {
     const x = ((columns.length - 1) / 2 - columnIndex) * COLUMN_PITCH_EM;
     if (isLatinText(column)) {
-      return [{ text: column, x, y: (blockLengthEm * CHARACTER_PITCH_EM) / 2, rotated: true }];
+      return [
+        { text: column, x: x + LATIN_OFFSET_EM, y: (blockLengthEm * CHARACTER_PITCH_EM) / 2, rotated: true },
+      ];
     }
 
     // As in calligraphy, a shorter continuation column ends level with the first one.

@@ -43,7 +43,11 @@ export function createSampleFigures(seed: number, slotCount: number, occupancy =
     return {
       slot,
       name: pickName(BIRD_NAMES),
-      picture: { aspectRatio: random.drawBetween(0.35, 2.6), anchor },
+      picture: {
+        pixelWidth: random.drawBetween(140, 400),
+        aspectRatio: random.drawBetween(0.35, 2.6),
+        anchor,
+      },
     };
   }).filter(() => random.drawChance(occupancy));
 }
@@ -54,7 +58,7 @@ export function createSampleScenes(seedCount: number) {
       [
         createSampleFigures(seed, 30),
         createSampleFigures(seed, 30, 0.5),
-        createSampleFigures(seed, 1 + (seed % 30)),
+        createSampleFigures(seed, 1 + ((2 * seed) % 30)),
       ].map((figures) => ({
         description: `${size.width} × ${size.height}, seed ${seed}, ${figures.length} figures`,
         figures,

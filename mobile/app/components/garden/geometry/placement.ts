@@ -18,10 +18,14 @@ export const CAPTION_LINE_HEIGHT_EM = 1.16;
 /** Clear space around each bird, label and name. */
 const GAP = 2;
 
-/** Limits of a bird, as fractions of `figureSize`. */
+/** Fractions of `figureSize`. */
 const MAX_BIRD_WIDTH = 1.25;
 const MAX_BIRD_HEIGHT = 1.2;
 const MAX_DEPTH_BELOW_FEET = 0.3;
+const LONG_TAILED_BIRD_HEIGHT = 0.9;
+const MAX_LABEL_HEIGHT = 1.5;
+const MAX_LABEL_FONT_SIZE = 0.17;
+export const CAPTION_DEPTH = 0.42;
 
 /** Lengths at a `unit` of 1. The width holds three columns at `MIN_FONT_SIZE`. */
 const MAX_LABEL_WIDTH = 50;
@@ -34,7 +38,11 @@ export interface Figure {
   readonly slot: number;
   readonly name: string;
   /** Null for a text-only species. `anchor` is the position of the feet, as fractions of the picture. */
-  readonly picture: { readonly aspectRatio: number; readonly anchor: Point } | null;
+  readonly picture: {
+    readonly pixelWidth: number;
+    readonly aspectRatio: number;
+    readonly anchor: Point;
+  } | null;
 }
 
 interface BasePlacement {
@@ -73,6 +81,7 @@ interface PlacementContext {
   readonly figureSize: number;
   readonly fontSize: number;
   readonly unit: number;
+  readonly pixelsPerUnit: number;
   /** Returns the lowest y that the rows above occupy within `span`. */
   readonly getCeiling: (span: Span) => number;
   /** The y down to which the space under the bough is vacant. Null when another row follows. */
@@ -140,17 +149,18 @@ function placeCaption(name: string, frame: Rect, context: PlacementContext): Cap
 
 function placeBird(
   { slot, name }: Figure,
-  { aspectRatio, anchor }: NonNullable<Figure['picture']>,
+  { pixelWidth, aspectRatio, anchor }: NonNullable<Figure['picture']>,
   context: PlacementContext,
 ): BirdPlacement {
-  const { perch, figureSize, getCeiling } = context;
+  const { perch, figureSize, pixelsPerUnit, getCeiling } = context;
+  const maxHeight =
+    figureSize * clampValue(MAX_DEPTH_BELOW_FEET / (1 - anchor.y), LONG_TAILED_BIRD_HEIGHT, MAX_BIRD_HEIGHT);
   const preferredWidth = Math.min(
     perch.right - perch.left - GAP,
     figureSize * Math.sqrt(aspectRatio),
     figureSize * MAX_BIRD_WIDTH,
-    figureSize *
-      aspectRatio *
-      Math.min(MAX_BIRD_HEIGHT, Math.max(0.8, MAX_DEPTH_BELOW_FEET / (1 - anchor.y))),
+    pixelWidth / pixelsPerUnit,
+    maxHeight * aspectRatio,
   );
   const span = positionSpan(preferredWidth, context);
   const support = findLimbPoint(perch.bough, 'x', span.left + anchor.x * preferredWidth);
@@ -196,40 +206,38 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
   const span = positionSpan(maxWidth, context);
   const support = findLimbPoint(perch.bough, 'x', (span.left + span.right) / 2);
   const threadLength = THREAD_LENGTH * unit;
-
-  // A label has no caption, so a long one hangs past its bough, into the space where the caption would be.
-  const minTop =
-    getCeiling({ left: span.left - 10 * unit, right: span.right + 10 * unit }) +
-    GAP +
-    3 * unit +
-    threadLength;
-  const maxHeight = support.y + 0.42 * figureSize - minTop;
   const minHeight = getMinLabelHeight(name, MIN_FONT_SIZE);
-  const label = layoutLabel(name, {
-    maxWidth,
-    maxHeight: Math.max(minHeight, Math.min(maxHeight, 1.5 * figureSize)),
-    maxFontSize: Math.max(MIN_FONT_SIZE, figureSize / 5.8),
-    minFontSize: MIN_FONT_SIZE,
-  });
-  const getFrame = (y: number): Rect => ({
-    x: support.x - label.width / 2,
-    y,
-    width: label.width,
-    height: label.height,
-  });
+
+  const fitLabel = (availableHeight: number): LabelLayout =>
+    layoutLabel(name, {
+      maxWidth,
+      maxHeight: Math.max(minHeight, Math.min(availableHeight, MAX_LABEL_HEIGHT * figureSize)),
+      maxFontSize: Math.max(MIN_FONT_SIZE, MAX_LABEL_FONT_SIZE * figureSize),
+      minFontSize: MIN_FONT_SIZE,
+    });
+  const hangLabel = (
+    label: LabelLayout,
+    y: number,
+  ): Omit<LabelPlacement, 'knot' | 'twigs' | 'missingHeight'> => {
+    const { width, height } = label;
+    return { kind: 'label', slot, label, frame: { x: support.x - width / 2, y, width, height } };
+  };
 
   const topUnderBough = getLowerEdge(perch.bough, span) + threadLength;
-  if (floor !== null && topUnderBough + label.height <= floor) {
+  if (floor !== null && floor - topUnderBough >= Math.max(minHeight, 0.8 * figureSize)) {
     return {
-      kind: 'label',
-      slot,
-      label,
-      frame: getFrame(topUnderBough),
+      ...hangLabel(fitLabel(floor - topUnderBough), topUnderBough),
       knot: support,
       twigs: [],
       missingHeight: 0,
     };
   }
+
+  const twigSpan = { left: span.left - 10 * unit, right: span.right + 10 * unit };
+  const minTop = getCeiling(twigSpan) + GAP + 3 * unit + threadLength;
+  // A label has no caption, so a long one hangs past its bough, into the space where the caption would be.
+  const maxHeight = support.y + CAPTION_DEPTH * figureSize - minTop;
+  const label = fitLabel(maxHeight);
 
   // A label that ended on the bough would seem to stand on it, so it clears the bough or overlaps it.
   const topAboveBough = support.y - 9 * unit - label.height;
@@ -237,15 +245,7 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
     topAboveBough >= minTop ? topAboveBough : Math.max(minTop, support.y + 12 * unit - label.height);
   const knot = { x: support.x, y: top - threadLength, radius: unit };
   const twigs = [createLabelTwig(knot, label.width, context)];
-  return {
-    kind: 'label',
-    slot,
-    label,
-    frame: getFrame(top),
-    knot,
-    twigs,
-    missingHeight: minHeight - maxHeight,
-  };
+  return { ...hangLabel(label, top), knot, twigs, missingHeight: minHeight - maxHeight };
 }
 
 export function placeFigure(figure: Figure, context: PlacementContext): Placement {

@@ -1,6 +1,7 @@
 import { clampValue, type Rect, type Size, type Span } from 'app/components/drawing/plane';
 import { getLowerEdge, getUpperEdge } from 'app/components/garden/geometry/limb';
 import {
+  CAPTION_DEPTH,
   type Figure,
   getOccupiedRects,
   MIN_FONT_SIZE,
@@ -24,8 +25,8 @@ const CELL_ASPECT_RATIO = 0.9;
 /** The figure size at which `unit` is 1. */
 const BASE_FIGURE_SIZE = 68;
 
-/** A larger bird would show the pixels of its thumbnail. */
-const DEFAULT_MAX_FIGURE_SIZE = 135;
+/** Limits the geometric mean of a bird's width and height. */
+const MAX_FIGURE_SIZE = 135;
 
 const VERTICAL_MARGIN = 10;
 
@@ -39,11 +40,11 @@ const UPRIGHT_DEPTH_STEP = 12;
 /** Bounds the work for a viewport too small to hold any layout. A page usually needs about five passes. */
 const MAX_PASS_COUNT = 60;
 
-export interface SceneOptions extends Size {
+interface SceneOptions extends Size {
   readonly seed: number;
   readonly figures: readonly Figure[];
-  /** Limits the geometric mean of a bird's width and height. */
-  readonly maxFigureSize?: number;
+  /** No bird is drawn so large that its picture has fewer pixels than this per layout unit. */
+  readonly pixelsPerUnit?: number;
   /** The tree has a perch for at least this many slots, occupied or not. */
   readonly minSlotCount?: number;
 }
@@ -68,15 +69,12 @@ function getMaxColumnCount({ width, height }: Size): number {
   return clampValue(fittingCount, 1, proportionalCount);
 }
 
-function getMetrics(
-  { width, height, maxFigureSize = DEFAULT_MAX_FIGURE_SIZE }: SceneOptions,
-  grid: SlotGrid,
-): SceneMetrics {
+function getMetrics({ width, height }: SceneOptions, grid: SlotGrid): SceneMetrics {
   const cellWidth = (width - 2 * PAGE_MARGIN - TRUNK_GAP) / grid.columnCount;
   const rowHeight = height / grid.rows.length;
   // A page that must scroll anyway has no reason to shrink its birds.
   const heightLimit = rowHeight < MIN_ROW_HEIGHT ? BASE_FIGURE_SIZE : 0.72 * rowHeight;
-  const figureSize = Math.min(maxFigureSize, 0.92 * cellWidth, heightLimit);
+  const figureSize = Math.min(MAX_FIGURE_SIZE, 0.92 * cellWidth, heightLimit);
   const unit = Math.max(1, figureSize / BASE_FIGURE_SIZE) ** 0.8;
   return { figureSize, unit, fontSize: MIN_FONT_SIZE * unit ** 0.62 };
 }
@@ -109,7 +107,7 @@ function getBottom(rects: readonly Rect[], { left, right }: Span): number {
 
 /** Places the figures row by row, each row under what the rows above occupy. */
 function placeRows(
-  { figures }: SceneOptions,
+  { figures, pixelsPerUnit = 1 }: SceneOptions,
   skeleton: Skeleton,
   metrics: SceneMetrics,
   floor: number,
@@ -129,7 +127,13 @@ function placeRows(
           .filter(({ left, right }) => left < span.right && right > span.left)
           .map(({ bough }) => getLowerEdge(bough, span)),
       );
-    const context = { ...metrics, trunk, getCeiling, floor: rowIndex === rowCount - 1 ? floor : null };
+    const context = {
+      ...metrics,
+      pixelsPerUnit,
+      trunk,
+      getCeiling,
+      floor: rowIndex === rowCount - 1 ? floor : null,
+    };
 
     rows.push(
       perches
@@ -168,7 +172,7 @@ export function layoutScene(options: SceneOptions): SceneLayout {
   const grid = createSlotGrid(slotCount, getMaxColumnCount(options));
   const metrics = getMetrics(options, grid);
   const { figureSize, unit } = metrics;
-  const captionHeight = clampValue(0.42 * figureSize, 34, 60);
+  const captionHeight = clampValue(CAPTION_DEPTH * figureSize, 34, 60);
 
   const demands = grid.rows.map((): RowDemand => ({
     minHeight: Math.max(MIN_ROW_HEIGHT, 1.15 * figureSize),

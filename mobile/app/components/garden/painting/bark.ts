@@ -6,7 +6,7 @@ import type { Layer } from 'app/components/garden/painting/layer';
 
 const INK_COLOR = '#3b2f27';
 const TWIG_COLOR = '#54443a';
-const WASH_COLOR = '#93806a';
+const WASH_COLOR = '#a3917a';
 const HIGHLIGHT_COLOR = '#e2d5ba';
 const LICHEN_COLOR = '#9dbfa4';
 

@@ -45,7 +45,7 @@ export interface Growth {
 export function getGrowth(birdCount: number): Growth {
   const fullness = birdCount / SLOTS_PER_PAGE;
   return {
-    leaves: birdCount === 0 ? 0 : Math.min(1, 0.6 + fullness),
+    leaves: birdCount === 0 ? 0 : Math.min(1, 0.8 + fullness),
     blossom: birdCount < FIRST_BLOSSOM_BIRD_COUNT ? 0 : 0.62 * fullness ** 0.2,
   };
 }
@@ -71,7 +71,7 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
     const side = random.drawSign();
     const obstacles = findNearbyObstacles(space, point, (MAX_LEAF_LENGTH + 1) * unit);
 
-    if (random.drawChance(point.radius < 0.3 * unit ? 0.5 : 0.17)) {
+    if (random.drawChance(point.radius < 0.3 * unit ? 0.62 : 0.2)) {
       if (threshold >= growth.leaves) continue;
       for (const turn of [0.5, -0.55, 1.35].slice(0, Math.ceil(random.drawBetween(0.6, 2.5)))) {
         const size = random.drawBetween(9, MAX_LEAF_LENGTH) * unit;

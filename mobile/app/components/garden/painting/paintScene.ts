@@ -11,19 +11,13 @@ import { type GrowthSpace, growTwigs } from 'app/components/garden/painting/twig
 
 const THREAD_COLOR = '#b5482f';
 
-/** The corners of a bird's frame are empty, so foliage may enter this fraction of it from each side. */
-const BIRD_INSET = 0.2;
+/** Foliage may grow behind a bird's feet and tail, and not behind this upper fraction of its frame. */
+const BIRD_BODY_FRACTION = 0.6;
 
 function getObstacles(placement: Placement): Rect[] {
-  if (placement.kind === 'label') return [placement.frame];
-  const { x, y, width, height } = placement.frame;
-  const body = {
-    x: x + BIRD_INSET * width,
-    y,
-    width: (1 - 2 * BIRD_INSET) * width,
-    height: (1 - BIRD_INSET) * height,
-  };
-  return [body, placement.caption];
+  const { frame } = placement;
+  if (placement.kind === 'label') return [frame];
+  return [{ ...frame, height: BIRD_BODY_FRACTION * frame.height }, placement.caption];
 }
 
 /** Paints a thread from each `knot` straight down to `endY`. */

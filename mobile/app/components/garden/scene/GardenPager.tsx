@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from 'react-native';
-import { getFrameStyle } from 'app/components/drawing/frameStyle';
 import { clampValue, type Size } from 'app/components/drawing/plane';
 import { useMeasuredSize } from 'app/components/drawing/useMeasuredSize';
 import { createThemedStyles } from 'app/theme/useTheme';
@@ -25,7 +24,7 @@ function PageScroller({
   renderPage,
   size,
 }: GardenPagerProps & { readonly size: Size }): ReactElement {
-  const { width, height } = size;
+  const { width } = size;
   const scrollViewRef = useRef<ScrollView>(null);
   const scrolledPageIndex = useRef(pageIndex);
   // -1 or 1 while a swipe uncovers the previous or the next page, and 0 at rest.
@@ -51,10 +50,10 @@ function PageScroller({
     onPageChange(nearestPageIndex);
   }
 
-  const visiblePageIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
-    (index) =>
-      (index === pageIndex || index === pageIndex + neighborOffset) && index >= 0 && index < pageCount,
+  const nearbyPageIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
+    (index) => index >= 0 && index < pageCount,
   );
+  const isVisible = (index: number): boolean => index === pageIndex || index === pageIndex + neighborOffset;
 
   return (
     <ScrollView
@@ -66,13 +65,13 @@ function PageScroller({
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       contentOffset={initialOffset}
-      contentContainerStyle={{ width: pageCount * width, height }}
+      contentContainerStyle={{ width: pageCount * width, paddingLeft: nearbyPageIndexes[0] * width }}
       onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: pageIndex * width, animated: false })}
       onScroll={followScroll}
     >
-      {visiblePageIndexes.map((index) => (
-        <View key={index} style={getFrameStyle({ x: index * width, y: 0, width, height }, 1)}>
-          {renderPage(index, size)}
+      {nearbyPageIndexes.map((index) => (
+        <View key={index} style={size}>
+          {isVisible(index) && renderPage(index, size)}
         </View>
       ))}
     </ScrollView>

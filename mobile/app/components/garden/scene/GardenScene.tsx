@@ -56,7 +56,7 @@ export function GardenScene({
   const inscription = t('garden.inscription');
 
   const { layout, layers, inscriptionRect } = useMemo(() => {
-    const figures = birds.map((bird) => createFigure(bird, assets, language, 'thumbnail'));
+    const figures = birds.map((bird) => createFigure(bird, assets, language));
     const options = { seed: pageIndex, width: width / scale, height: height / scale, figures, minSlotCount };
     return composeScene(layoutScene(options), inscription);
   }, [assets, birds, height, inscription, language, minSlotCount, pageIndex, scale, width]);

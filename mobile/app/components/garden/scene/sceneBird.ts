@@ -4,9 +4,6 @@ import { findIllustration } from 'app/components/species/findIllustration';
 import type { Language } from 'app/domain/language';
 import { getCommonName, type Species } from 'app/domain/species';
 
-/** A whole cut-out includes its own perch or ground, so its base rests on the bough. */
-const DETAIL_ANCHOR = { x: 0.5, y: 0.92 };
-
 export interface SceneBird {
   readonly species: Species;
   readonly slot: number;
@@ -18,15 +15,14 @@ export function createFigure(
   { species, slot }: SceneBird,
   assets: BundledAssets,
   language: Language,
-  imageKind: 'thumbnail' | 'detail',
 ): Figure {
+  const name = getCommonName(species, language);
   const illustration = findIllustration(assets, species);
+  if (!illustration) return { slot, name, picture: null };
+  const { width, height } = illustration.thumbnail;
   return {
     slot,
-    name: getCommonName(species, language),
-    picture: illustration && {
-      aspectRatio: illustration[imageKind].width / illustration[imageKind].height,
-      anchor: imageKind === 'thumbnail' ? illustration.anchor : DETAIL_ANCHOR,
-    },
+    name,
+    picture: { pixelWidth: width, aspectRatio: width / height, anchor: illustration.anchor },
   };
 }

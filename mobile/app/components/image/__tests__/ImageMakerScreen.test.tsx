@@ -49,12 +49,12 @@ async function pressButton(label: string) {
 }
 
 describe('a print', () => {
-  test.each([1.5, 2, 2.625, 3])('is 1440 × 1920 pixels at a pixel ratio of %d', async (scale) => {
+  test.each([1.5, 2, 2.625, 3])('is 1200 × 1600 pixels at a pixel ratio of %d', async (scale) => {
     Dimensions.set({ window: { ...DEFAULT_WINDOW, scale } });
     await openImageMaker(BIRD);
 
     const { width, height } = getPrint().props.style;
-    expect([Math.round(width * scale), Math.round(height * scale)]).toEqual([1440, 1920]);
+    expect([Math.round(width * scale), Math.round(height * scale)]).toEqual([1200, 1600]);
   });
 
   test('can be square', async () => {
@@ -65,8 +65,8 @@ describe('a print', () => {
     expect(getPrint().props.style.height).toBe(getPrint().props.style.width);
   });
 
-  test.each([BIRD, GARDEN_PAGE])('of %j uses full-size illustrations', async (params) => {
-    await openImageMaker(params);
+  test('of one bird uses its full-size illustration', async () => {
+    await openImageMaker(BIRD);
 
     expect(new Set(getImages().map((image) => image.props.source))).toEqual(
       new Set([fixtureAssets.illustrations[BULBUL.id].detail.source]),

@@ -57,5 +57,5 @@ test('every coordinate is finite, because a phone throws on a malformed path', (
     paintScene(layout, []).map((layer) => layer.path),
   );
 
-  expect(paths.filter((path) => !/^[MLHVCQAZlh\d .-]*$/.test(path))).toEqual([]);
+  expect(paths.filter((path) => !/^[MLHVCQZahl\d .-]*$/.test(path))).toEqual([]);
 });
