@@ -37,9 +37,10 @@ export function countCharacters(text: string): number {
 
 /** Returns whether `text` consists only of white space and invisible code points. */
 export function isBlank(text: string): boolean {
-  return Array.from(text).every(
-    (character) => character.trim() === '' || isInRanges(character, INVISIBLE_RANGES),
-  );
+  for (const character of text) {
+    if (character.trim() !== '' && !isInRanges(character, INVISIBLE_RANGES)) return false;
+  }
+  return true;
 }
 
 /** Returns whether `text` has a control character, a line break, a bidi override or a lone surrogate. */

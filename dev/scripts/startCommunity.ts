@@ -3,7 +3,7 @@ import { loadBirdNames } from '../../server/src/birdNames';
 import { parseConfig } from '../../server/src/config';
 import { MODERATION_PATH } from '../../server/src/moderation/paths';
 import { startServer } from '../../server/src/startServer';
-import { createDatabaseIfMissing, getDatabaseUrl } from './database.mjs';
+import { createDatabaseIfMissing, getDatabaseUrl } from './database';
 import { seedSampleCommunity } from './sampleCommunity';
 import { SAMPLE_MEMBERS, SAMPLE_MODERATOR_USERNAME, SAMPLE_PASSWORD } from './sampleCommunityData';
 

@@ -5,7 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { sendErrorResponse } from './api/errorResponses';
 import { apiPlugin } from './api/plugin';
 import type { ServerConfig } from './config';
-import { createLoggerOptions, type LogStream } from './logging';
+import { createLoggerOptions, RequestLogController, type LogStream } from './logging';
 import { MODERATION_PATH } from './moderation/paths';
 import { moderationPlugin } from './moderation/plugin';
 import type { Services } from './services';
@@ -38,6 +38,7 @@ function closeConnectionsOnShutdown(app: FastifyInstance): void {
 export function createApp(services: Services, config: ServerConfig, logStream?: LogStream): FastifyInstance {
   const app = Fastify({
     logger: createLoggerOptions(config.logLevel, logStream),
+    logController: new RequestLogController(),
     trustProxy: config.trustedProxies.length > 0 && [...config.trustedProxies],
     bodyLimit: LIMITS.requestBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,

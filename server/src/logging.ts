@@ -1,4 +1,10 @@
-import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import pg from 'pg';
 
 export interface LogStream {
@@ -20,4 +26,19 @@ function serializeError(error: FastifyError) {
 /** Builds logger options under which no token, password, address or member's text is logged. */
 export function createLoggerOptions(level: string, stream?: LogStream): FastifyServerOptions['logger'] {
   return { level, stream, serializers: { req: serializeRequest, err: serializeError } };
+}
+
+/** Writes one line for each request, on completion, instead of Fastify's two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: Math.round(reply.elapsedTime) };
+    if (error) reply.log.error({ ...fields, err: error }, 'Response failed');
+    else reply.log.info(fields, 'Request completed');
+  }
 }

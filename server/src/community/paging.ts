@@ -7,7 +7,7 @@ const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
 const positionSchema = z.tuple([z.coerce.number().int().min(0).max(MAX_TIMESTAMP_MS), z.guid()]);
 
-function encodeCursor(timestamp: Date, shareId: string): string {
+export function encodeCursor(timestamp: Date, shareId: string): string {
   return Buffer.from(`${timestamp.getTime()} ${shareId}`).toString('base64url');
 }
 

@@ -19,7 +19,7 @@ export async function signInAsModerator(page: Page, moderationUrl: string, strin
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(strings.sections.pending.label);
 }
 
-async function startCommunityServer(browser: Browser, databaseUrl: string) {
+export async function startCommunityServer(browser: Browser, databaseUrl: string) {
   const server = await startServerProcess({
     DATABASE_URL: databaseUrl,
     ALLOWED_ORIGINS: new URL(PREVIEW_URL).origin,

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { createDatabase, getDatabaseUrl, replaceDatabaseName } from '../../../dev/scripts/database.mjs';
+import { createDatabase, getDatabaseUrl, replaceDatabaseName } from '../../../dev/scripts/database';
 
-export { dropDatabase } from '../../../dev/scripts/database.mjs';
+export { dropDatabase } from '../../../dev/scripts/database';
 
 /** Returns the URL of a database that does not exist yet, on the development PostgreSQL server. */
 export function createTemporaryDatabaseUrl(): string {

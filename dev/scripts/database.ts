@@ -1,4 +1,3 @@
-// An ES module, unlike the rest of this workspace, because Playwright loads it from the ES modules under test/.
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
