@@ -2,8 +2,10 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { compileFunction } from 'node:vm';
-
 import { loadLiteRt } from '@litertjs/core';
+
+/** The build without relaxed SIMD, whose results depend on neither the Node version nor the processor. */
+const WASM_LOADER_FILE = 'litert_wasm_compat_internal.js';
 
 let initialization: Promise<void> | undefined;
 
@@ -27,7 +29,7 @@ async function loadWasmModule(): Promise<void> {
   const { warn } = console;
   console.warn = () => undefined;
   try {
-    await loadLiteRt(path.resolve(entryPath, '../../wasm'));
+    await loadLiteRt(path.resolve(entryPath, '../../wasm', WASM_LOADER_FILE));
   } finally {
     console.warn = warn;
   }

@@ -1,7 +1,5 @@
 import { loadAndCompile, Tensor } from '@litertjs/core';
-
 import type { Classifier } from 'app/recognition/classifier';
-
 import { initializeLiteRt } from './initializeLiteRt';
 
 /** Compiles a TFLite model with one `[1, sampleCount]` input and one float32 output, on one thread. */

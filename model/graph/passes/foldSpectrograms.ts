@@ -1,3 +1,4 @@
+import { createFilterBank } from '../filterBank';
 import {
   createFloats,
   createReshape,
@@ -6,7 +7,6 @@ import {
   matchChain,
   replaceOperations,
 } from '../graph';
-import { createFilterBank } from '../filterBank';
 import { getShape } from '../shapes';
 
 const MEL_PROJECTION = ['RESHAPE', 'FULLY_CONNECTED'] as const;

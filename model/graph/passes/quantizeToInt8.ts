@@ -2,10 +2,11 @@ import { type Constant, createOperation, type GraphNode, type Operation, replace
 import { measureMeanInputs } from '../quantization/measureMeanInputs';
 import { roundToInt8 } from '../quantization/roundToInt8';
 import { selectInt8Layers } from '../quantization/selectInt8Layers';
+import { getChannelCount } from '../shapes';
 
 /**
- * Gives the large layers int8 weights, rounded to suit their inputs on `calibrationWindows`. The runtime
- * quantizes their float inputs on each run (dynamic-range quantization).
+ * Gives the large layers, which must be pointwise or dense, int8 weights that are rounded to suit their
+ * inputs on `calibrationWindows`. The runtime quantizes the inputs on each run (dynamic-range quantization).
  */
 export async function quantizeToInt8(
   output: GraphNode,
@@ -19,13 +20,8 @@ export async function quantizeToInt8(
 }
 
 function createInt8Layer(layer: Operation, weights: Constant): Operation {
-  const [rowCount] = weights.shape;
-  const columnCount = weights.values.length / rowCount;
-  const isPointwise = columnCount === weights.shape.at(-1);
-  if (!isPointwise) return { ...layer, inputs: layer.inputs.with(1, weights) };
-
   // FULLY_CONNECTED gives each position its own input scale, where CONV_2D has one for the whole tensor.
-  const matrix = { ...weights, shape: [rowCount, columnCount] };
+  const matrix = { ...weights, shape: [weights.shape[0], getChannelCount(weights)] };
   return createOperation('FULLY_CONNECTED', layer.inputs.with(1, matrix), {
     activation: layer.options.activation,
     keepDimensions: 1,

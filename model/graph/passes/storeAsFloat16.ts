@@ -1,5 +1,4 @@
 import { Float16Array } from '@petamoriken/float16';
-
 import { isFilterBank } from '../filterBank';
 import { createOperation, getValues, type GraphNode, isOperation, replaceOperations } from '../graph';
 import { getShape } from '../shapes';

@@ -1,17 +1,19 @@
 import { loadNodeClassifier } from '../../runtime/loadNodeClassifier';
-import { createOperation, createReshape, type GraphNode, type Operation } from '../graph';
+import { createIntegers, createOperation, createReshape, type GraphNode, type Operation } from '../graph';
 import { countElements, getChannelCount, getShape } from '../shapes';
-import { PADDINGS } from '../tflite/schema';
 import { writeModel } from '../tflite/writeModel';
+import { splitIntoRows, type Vector } from '../vectors';
+
+const TIME_AXIS = 2;
 
 /**
- * Runs the graph on `windows`. For each of `layers`, returns one vector per window: the mean, over output
- * positions, of the inputs that a row of the layer's weights multiplies.
+ * Runs the graph on `windows` and returns the input vectors of each of `layers`, averaged over time: one
+ * vector per window and frequency row.
  */
 export async function measureMeanInputs(
   layers: readonly Operation[],
   windows: readonly Float32Array[],
-): Promise<Map<Operation, Float32Array[]>> {
+): Promise<Map<Operation, Vector[]>> {
   const probes = layers.map(createProbe);
   const classifier = await loadNodeClassifier(
     writeModel(createOperation('CONCATENATION', probes, { axis: 1 })),
@@ -19,31 +21,20 @@ export async function measureMeanInputs(
   const outputs: Float32Array[] = [];
   for (const window of windows) outputs.push(await classifier.classifyWindow(window));
 
-  const meanInputs = new Map<Operation, Float32Array[]>();
+  const meanInputs = new Map<Operation, Vector[]>();
   let start = 0;
   for (const [index, layer] of layers.entries()) {
     const end = start + getChannelCount(probes[index]);
-    meanInputs.set(
-      layer,
-      outputs.map((output) => output.slice(start, end)),
-    );
+    const channelCount = getChannelCount(layer.inputs[0]);
+    const vectors = outputs.flatMap((output) => splitIntoRows(output.subarray(start, end), channelCount));
+    meanInputs.set(layer, vectors);
     start = end;
   }
   return meanInputs;
 }
 
-function createProbe(layer: Operation): GraphNode {
-  const [input] = layer.inputs;
+function createProbe({ inputs: [input] }: Operation): GraphNode {
   if (getShape(input).length === 2) return input;
-
-  // For an unpadded layer with stride 1, pooling over the output's size leaves one mean per kernel position.
-  const [, filterHeight, filterWidth] = getShape(layer);
-  const means = createOperation('AVERAGE_POOL_2D', [input], {
-    padding: PADDINGS.valid,
-    strideHeight: 1,
-    strideWidth: 1,
-    filterHeight,
-    filterWidth,
-  });
+  const means = createOperation('MEAN', [input, createIntegers([TIME_AXIS])]);
   return createReshape(means, [1, countElements(getShape(means))]);
 }

@@ -10,7 +10,7 @@ const DAMPING = 0.3;
  * Quantizes `weights` symmetrically, with one scale per output channel. As in GPTQ, each weight is adjusted
  * before it is rounded, to cancel the error that the earlier weights of its row cause on `calibrationInputs`.
  */
-export function roundToInt8(weights: GraphNode, calibrationInputs: readonly Float32Array[]): Constant {
+export function roundToInt8(weights: GraphNode, calibrationInputs: readonly Vector[]): Constant {
   const shape = getShape(weights);
   const columns = Array.from(calibrationInputs[0], (_, columnIndex) =>
     Float64Array.from(calibrationInputs, (input) => input[columnIndex]),

@@ -1,5 +1,4 @@
 import { ByteBuffer } from 'flatbuffers';
-
 import { type Constant, createOperation, type GraphNode, type Input, type Options } from '../graph';
 import {
   FILE_IDENTIFIER,
@@ -32,6 +31,7 @@ export function readModel(modelBytes: Uint8Array): GraphNode {
     // An omitted bias has the index -1.
     const inputIndices = table.readIntegers(SLOTS.operator.inputs).filter((index) => index >= 0);
     const inputs = inputIndices.map((index) => nodes[index]);
+    // Only SPLIT_V has several outputs. It computes shapes, so no rewritten graph needs to tell them apart.
     for (const outputIndex of table.readIntegers(SLOTS.operator.outputs)) {
       nodes[outputIndex] = createOperation(operator, inputs, readOptions(table, operator));
     }

@@ -1,5 +1,4 @@
 import { Builder, type Offset } from 'flatbuffers';
-
 import { type Constant, type GraphNode, listNodes, type Operation } from '../graph';
 import { getShape } from '../shapes';
 import {
@@ -19,7 +18,6 @@ const MAX_DEPRECATED_BUILTIN_CODE = 127;
 
 /** The operator versions that introduced float16 weights, or per-channel int8 weights with float inputs. */
 const QUANTIZED_OPERATOR_VERSIONS: Partial<Record<Operator, number>> = {
-  CONV_2D: 5,
   DEQUANTIZE: 3,
   FULLY_CONNECTED: 12,
 };
