@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
-
 import { GENERATED_DIRECTORY, resolveRepositoryPath } from './paths';
 import type { OutputFiles } from './runStep';
 

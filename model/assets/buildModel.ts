@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-
 import { rewriteModel } from '../graph/rewriteModel';
 import { BUNDLED_MODEL_PATH } from './paths';
 import { obtainPinnedFile, STOCK_MODEL_FILE } from './pinnedFiles';

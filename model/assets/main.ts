@@ -1,6 +1,5 @@
 // Usage: npm run assets [-- STEP...]
 import path from 'node:path';
-
 import { CACHE_DIRECTORY, REPOSITORY_DIRECTORY } from './paths';
 import { runStep, type BuildStep } from './runStep';
 import { BUILD_STEPS } from './steps';

@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { z } from 'zod';
-
 import { obtainFile, type PinnedFile } from './download/obtainFile';
 import { CACHE_DIRECTORY, resolveRepositoryPath } from './paths';
 import { startProgressBar } from './progressBar';

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-
 import { writeOutputFile } from './writeOutputFile';
 
 /** File content by absolute path. Files are written in this order, so a module follows the files it requires. */

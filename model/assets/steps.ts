@@ -43,6 +43,7 @@ export const BUILD_STEPS: readonly BuildStep[] = [
       ...SHARED_SOURCES,
       'model/assets/fonts',
       'model/package.json',
+      'data/source-works.csv',
       CATALOGUE_PATH,
       'mobile/app/locales/zh',
       'mobile/app/locales/ja',
@@ -70,6 +71,7 @@ export const BUILD_STEPS: readonly BuildStep[] = [
     inputPaths: [
       ...SHARED_SOURCES,
       'model/assets/illustrations',
+      'mobile/app/domain/species.ts',
       'data/downloads.csv',
       'data/illustrations.csv',
       'data/illustration-tracings.csv',

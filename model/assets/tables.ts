@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-
 import { resolveRepositoryPath } from './paths';
 
 /** Reads the CSV file `data/<fileName>` and validates each row against `rowSchema`. */

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-
 import { buildIdentity } from '../buildIdentity';
 import { readBitmap } from '../illustrations/bitmap';
 import { GENERATED_DIRECTORY } from '../paths';

@@ -5,7 +5,6 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-
 import { obtainFile } from '../download/obtainFile';
 
 const CONTENT = Buffer.from('0123456789'.repeat(1000));

@@ -1,7 +1,6 @@
 // Usage: npm run contact-sheets [-- SPECIES_ID...]
 // Without arguments, shows every bundled illustration. With species ids, shows their tracings for editing.
 import path from 'node:path';
-
 import { readPlates } from '../illustrations/plates';
 import { resolveRepositoryPath } from '../paths';
 import { writeOutputFile } from '../writeOutputFile';

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type OverlayOptions } from 'sharp';
-
 import type { IllustrationRecord, ImageRecord } from '../illustrations/buildIllustrations';
 import type { Point, Size } from '../illustrations/geometry';
 import { GENERATED_DIRECTORY, ILLUSTRATION_INDEX_PATH } from '../paths';

@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import { createThumbnail } from '../illustrations/createThumbnail';
 import { formatSvgPoints } from '../illustrations/geometry';
 import { BIRD_SIDE, isolateBird } from '../illustrations/isolateBird';

@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import pRetry, { AbortError } from 'p-retry';
-
 import { writeOutputFile } from '../writeOutputFile';
 
 export interface PinnedFile {

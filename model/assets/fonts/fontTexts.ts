@@ -1,11 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import type { FontFamily } from 'app/assets/types';
 import type { CatalogueData } from 'app/domain/catalogue';
 import type { Language } from 'app/domain/language';
 import { getCommonName } from 'app/domain/species';
-
 import { resolveRepositoryPath } from '../paths';
 
 function listCharacters(firstCodePoint: number, lastCodePoint: number): string {

@@ -1,5 +1,4 @@
 import sharp, { type Sharp } from 'sharp';
-
 import type { Rectangle, Size } from './geometry';
 
 /** Row-major RGBA pixels with straight (not premultiplied) alpha. */
@@ -22,13 +21,16 @@ const MIN_VISIBLE_ALPHA = 24;
 export function findVisibleBounds({ pixels, width, height }: Bitmap): Rectangle {
   let [left, top, right, bottom] = [width, height, -1, -1];
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (pixels[(y * width + x) * 4 + 3] < MIN_VISIBLE_ALPHA) continue;
-      left = Math.min(left, x);
-      right = Math.max(right, x);
-      top = Math.min(top, y);
-      bottom = y;
-    }
+    const alphaOffset = y * width * 4 + 3;
+    let firstX = 0;
+    while (firstX < width && pixels[alphaOffset + firstX * 4] < MIN_VISIBLE_ALPHA) firstX += 1;
+    if (firstX === width) continue;
+    let lastX = width - 1;
+    while (lastX > right && pixels[alphaOffset + lastX * 4] < MIN_VISIBLE_ALPHA) lastX -= 1;
+    left = Math.min(left, firstX);
+    top = Math.min(top, y);
+    right = lastX;
+    bottom = y;
   }
   if (right < 0) throw new Error('bitmap has no visible pixel');
   return { left, top, width: right - left + 1, height: bottom - top + 1 };

@@ -1,10 +1,10 @@
 import { findVisibleBounds, openBitmap } from './bitmap';
 import { encodeImage, type EncodedImage } from './encodeImage';
 import type { IsolatedBird } from './isolateBird';
-import { erasePaper, findHalo, measureInk } from './paper';
+import { erasePaper, findBlankPaper, measureInk } from './paper';
 import { DETAIL_MAX_SIDE, type CutOut } from './readCutOut';
 
-const DETAIL_QUALITY = 64;
+const DETAIL_QUALITY = 67;
 
 /** Erases the halo of `cutOut` in place and encodes the rest, scenery included. */
 export async function createDetail(cutOut: CutOut, bird: IsolatedBird): Promise<EncodedImage> {
@@ -16,6 +16,6 @@ export async function createDetail(cutOut: CutOut, bird: IsolatedBird): Promise<
       if (bird.coversPixel(x, y)) ink[y * cutOut.width + x] = 255;
     }
   }
-  erasePaper(cutOut, ink, findHalo(cutOut, ink));
+  erasePaper(cutOut, ink, findBlankPaper(cutOut, ink));
   return encodeImage(openBitmap(cutOut).extract(findVisibleBounds(cutOut)), DETAIL_MAX_SIDE, DETAIL_QUALITY);
 }

@@ -3,7 +3,7 @@ import { encodeImage, type EncodedImage } from './encodeImage';
 import { convertToFractions, rotatePoint, type Point } from './geometry';
 import { BIRD_SIDE, type IsolatedBird } from './isolateBird';
 
-const THUMBNAIL_QUALITY = 74;
+const THUMBNAIL_QUALITY = 77;
 
 export interface Thumbnail extends EncodedImage {
   /** Where the bird rests on a branch, as fractions of the image's size. */

@@ -1,5 +1,4 @@
 import type { Sharp } from 'sharp';
-
 import type { Size } from './geometry';
 
 export interface EncodedImage extends Size {

@@ -55,29 +55,53 @@ export function computeSignedDistances(mask: Uint8Array, size: Size): Float32Arr
   return distances;
 }
 
-/** Returns `seeds` and every pixel that a 4-connected path through `passable` joins to them. */
-export function floodFill(seeds: Uint8Array, passable: Uint8Array, { width }: Size): Uint8Array {
-  const filled = new Uint8Array(seeds.length);
+/** Returns the mask of the 4-connected regions of `mask` whose pixels' `scores` add up to at least `minScore`. */
+export function selectRegions(
+  mask: Uint8Array,
+  scores: Int8Array | Uint8Array,
+  minScore: number,
+  { width }: Size,
+): Uint8Array {
+  const remaining = mask.slice();
+  const selected = new Uint8Array(mask.length);
+  for (let index = remaining.indexOf(1); index >= 0; index = remaining.indexOf(1, index)) {
+    const runs = removeRegion(remaining, index, width);
+    let score = 0;
+    for (const { start, end } of runs) {
+      for (let runIndex = start; runIndex < end; runIndex++) score += scores[runIndex];
+    }
+    if (score >= minScore) runs.forEach(({ start, end }) => selected.fill(1, start, end));
+  }
+  return selected;
+}
+
+/** Consecutive pixels of one row. `end` is exclusive. */
+interface Run {
+  readonly start: number;
+  readonly end: number;
+}
+
+/** Clears the region of `mask` that holds `firstIndex` with a scanline fill, and returns its runs. */
+function removeRegion(mask: Uint8Array, firstIndex: number, width: number): Run[] {
+  const runs: Run[] = [];
   const stack: number[] = [];
-  for (let seedIndex = 0; seedIndex < seeds.length; seedIndex++) {
-    if (!seeds[seedIndex] || filled[seedIndex]) continue;
-    for (let index: number | undefined = seedIndex; index !== undefined; index = stack.pop()) {
-      if (filled[index]) continue;
-      // Fill the whole horizontal run, then queue one pixel of each run that touches it above or below.
-      const rowStart = index - (index % width);
-      let start = index;
-      let end = index + 1;
-      while (start > rowStart && passable[start - 1]) start -= 1;
-      while (end < rowStart + width && passable[end]) end += 1;
-      filled.fill(1, start, end);
-      for (const rowOffset of [-width, width]) {
-        if (start + rowOffset < 0 || end + rowOffset > seeds.length) continue;
-        for (let neighbour = start + rowOffset; neighbour < end + rowOffset; neighbour++) {
-          if (filled[neighbour] || !passable[neighbour]) continue;
-          if (neighbour === start + rowOffset || !passable[neighbour - 1]) stack.push(neighbour);
-        }
+  for (let index: number | undefined = firstIndex; index !== undefined; index = stack.pop()) {
+    if (!mask[index]) continue;
+    const rowStart = index - (index % width);
+    let start = index;
+    let end = index + 1;
+    while (start > rowStart && mask[start - 1]) start -= 1;
+    while (end < rowStart + width && mask[end]) end += 1;
+    mask.fill(0, start, end);
+    runs.push({ start, end });
+
+    for (const rowOffset of [-width, width]) {
+      if (start + rowOffset < 0 || end + rowOffset > mask.length) continue;
+      for (let neighbour = start + rowOffset; neighbour < end + rowOffset; neighbour++) {
+        if (mask[neighbour] && (neighbour === start + rowOffset || !mask[neighbour - 1]))
+          stack.push(neighbour);
       }
     }
   }
-  return filled;
+  return runs;
 }

@@ -1,6 +1,6 @@
 // A cut-out is ink on a halo of the paper that it was scanned from. These functions remove that paper.
 import type { Bitmap } from './bitmap';
-import { floodFill } from './masks';
+import { selectRegions } from './masks';
 
 type Colour = readonly [red: number, green: number, blue: number];
 
@@ -9,6 +9,11 @@ export const APP_PAPER: Colour = [240, 236, 230];
 
 /** The most ink that a pixel of the halo has. */
 export const MAX_PAPER_INK = 13;
+/** The most ink that the grain of untinted paper has. */
+const MAX_GRAIN_INK = 6;
+/** An untinted pixel scores 1, so a blank region has at least this area and at most one tinted pixel in six. */
+const MIN_BLANK_REGION_SCORE = 40;
+const TINTED_PIXEL_SCORE = -5;
 /** Ink at which a pixel on the edge of the drawing is opaque. Below it, the pixel is part paper. */
 const OPAQUE_EDGE_INK = 110;
 /** WebP stores alpha losslessly, so few levels keep the files small. */
@@ -69,16 +74,21 @@ export function measureInk({ pixels }: Bitmap): Uint8Array {
   return ink;
 }
 
-/** Returns the mask of the paper that joins the transparent ground. Paper that ink encloses is not in it. */
-export function findHalo(bitmap: Bitmap, ink: Uint8Array): Uint8Array {
-  const seeds = new Uint8Array(ink.length);
+/**
+ * Returns the mask of the blank paper: the halo, and the gaps that legs and twigs enclose. A highlight in rock or
+ * plumage is as light as paper but fades in gradually, so a region with many tinted pixels is not blank.
+ */
+export function findBlankPaper(bitmap: Bitmap, ink: Uint8Array): Uint8Array {
+  const { pixels } = bitmap;
   const paper = new Uint8Array(ink.length);
+  const scores = new Int8Array(ink.length);
   for (let index = 0; index < ink.length; index++) {
     if (ink[index] > MAX_PAPER_INK) continue;
     paper[index] = 1;
-    if (bitmap.pixels[index * 4 + 3] < MIN_SOLID_ALPHA) seeds[index] = 1;
+    if (pixels[index * 4 + 3] < MIN_SOLID_ALPHA) scores[index] = MIN_BLANK_REGION_SCORE;
+    else scores[index] = ink[index] <= MAX_GRAIN_INK ? 1 : TINTED_PIXEL_SCORE;
   }
-  return floodFill(seeds, paper, bitmap);
+  return selectRegions(paper, scores, MIN_BLANK_REGION_SCORE, bitmap);
 }
 
 /**
@@ -99,7 +109,7 @@ export function erasePaper({ pixels, width, height }: Bitmap, ink: Uint8Array, p
         (y > 0 && paperMask[index - width]) ||
         (y < height - 1 && paperMask[index + width]);
       if (!touchesPaper || ink[index] >= OPAQUE_EDGE_INK) continue;
-      const coverage = Math.ceil((ink[index] / OPAQUE_EDGE_INK) * EDGE_ALPHA_LEVELS) / EDGE_ALPHA_LEVELS;
+      const coverage = Math.floor(1 + (ink[index] / OPAQUE_EDGE_INK) * EDGE_ALPHA_LEVELS) / EDGE_ALPHA_LEVELS;
       for (let channel = 0; channel < 3; channel++) {
         const offset = index * 4 + channel;
         pixels[offset] = APP_PAPER[channel] + (pixels[offset] - APP_PAPER[channel]) / coverage;

@@ -1,12 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { z } from 'zod';
-
 import { deriveSpeciesId, type SpeciesId } from 'app/domain/species';
-
+import { z } from 'zod';
 import { obtainPinnedFile } from '../pinnedFiles';
 import { readTable } from '../tables';
-import type { Point } from './geometry';
 import type { Tracing } from './eraseScenery';
+import type { Point } from './geometry';
 
 /** One species' cut-out and the tracing of its main bird. Coordinates are pixels of the cut-out. */
 export interface Plate extends Tracing {

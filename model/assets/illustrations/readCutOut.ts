@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import { obtainPinnedFile } from '../pinnedFiles';
 import { readBitmap, type Bitmap } from './bitmap';
 import { balancePaper } from './paper';

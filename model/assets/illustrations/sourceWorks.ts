@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { z } from 'zod';
-
 import type { SourceWork } from 'app/domain/illustration';
-
+import { z } from 'zod';
 import { obtainPinnedFile } from '../pinnedFiles';
 import { readTable } from '../tables';
 
@@ -10,7 +8,7 @@ import { readTable } from '../tables';
 const LINK_PATTERN = /\[([^\]]+)\]\((?:[^()\s]|\([^()\s]*\))+\)/g;
 
 /** Returns the paragraph of `attributionMarkdown` that starts with `**<sourceWorkId>** - `, as plain text. */
-export function extractAttribution(attributionMarkdown: string, sourceWorkId: string): string {
+function extractAttribution(attributionMarkdown: string, sourceWorkId: string): string {
   const prefix = `**${sourceWorkId}** - `;
   const paragraph = attributionMarkdown.split('\n\n').find((candidate) => candidate.startsWith(prefix));
   if (!paragraph) throw new Error(`ATTRIBUTION.md has no entry for sourceWorkId "${sourceWorkId}"`);

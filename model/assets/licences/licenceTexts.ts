@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { resolveRepositoryPath } from '../paths';
 import type { ShippedPackage } from './shippedPackages';
 
