@@ -7,6 +7,7 @@ import type { RecognitionProgress, RecognitionResult } from 'app/recognition/res
 import { createScoreTable } from 'app/recognition/scoreTable';
 import { createScoringQueue } from 'app/recognition/scoringQueue';
 import type { SpectrogramRow } from 'app/recognition/spectrogram/rows';
+import { createWindowSchedule } from 'app/recognition/windowSchedule';
 
 export interface RecognizerOptions {
   readonly catalogue: CatalogueData;
@@ -40,10 +41,15 @@ export function createRecognizer(options: RecognizerOptions): Recognizer {
   const { catalogue, loadClassifier, maxDurationSec, onProgress } = options;
   const scores = createScoreTable(catalogue);
   const spectrogramUris = new Map<number, string>();
-  const queue = createScoringQueue(loadClassifier, ({ startSec, logits, spectrogramUri }) => {
-    scores.addWindow(logits, startSec);
-    spectrogramUris.set(startSec, spectrogramUri);
-    onProgress?.({ candidates: scores.getCandidates(), analyzedSec: startSec + WINDOW_DURATION_SEC });
+  const schedule = createWindowSchedule();
+  const queue = createScoringQueue({
+    loadClassifier,
+    shouldScore: schedule.shouldScore,
+    onScored({ startSec, logits, spectrogramUri }) {
+      schedule.addScores(startSec, scores.addWindow(logits, startSec));
+      spectrogramUris.set(startSec, spectrogramUri);
+      onProgress?.({ candidates: scores.getCandidates(), analyzedSec: startSec + WINDOW_DURATION_SEC });
+    },
   });
   let recording: Recording | null = createRecording(maxDurationSec, queue.enqueueWindow);
   let durationSec = 0;

@@ -3,16 +3,17 @@ import { getSampleCount, sliceAudio, type PcmAudio } from 'app/recognition/pcmAu
 import { createActivityGate } from 'app/recognition/signal/activityGate';
 import { createHighPassFilter } from 'app/recognition/signal/highPass';
 import { createMonoStream, type MonoStream } from 'app/recognition/signal/monoStream';
-import { createSpectrumAnalyzer, FRAME_HOP, FRAME_LENGTH } from 'app/recognition/signal/spectrum';
+import { createSpectrumAnalyzer, FRAMES_PER_SEC } from 'app/recognition/signal/spectrum';
 import { createRowRenderer, type SpectrogramRow } from 'app/recognition/spectrogram/rows';
 import { createSpectrogram } from 'app/recognition/spectrogram/spectrogram';
+import { MIN_HOP_SEC, type WindowPosition } from 'app/recognition/windowSchedule';
 
 const HIGH_PASS_CUTOFF_HZ = 150;
 const MAX_LOW_SAMPLE_RATE = 16_000;
+const HOP_SAMPLE_COUNT = MIN_HOP_SEC * SAMPLE_RATE;
 
-/** A window that is to be scored. */
-export interface AudioWindow {
-  readonly startSec: number;
+/** A window that passed the activity gate. */
+export interface AudioWindow extends WindowPosition {
   copySamples(): Float32Array;
   renderSpectrogram(): string;
 }
@@ -27,27 +28,37 @@ export interface Recording {
   getSpectrogramRows(): readonly SpectrogramRow[];
 }
 
+/** Calls `onWindow` every `MIN_HOP_SEC` of audio, and once more for the window that ends at the last sample. */
 export function createRecording(maxDurationSec: number, onWindow: (window: AudioWindow) => void): Recording {
   const samples = new Float32Array(Math.round(maxDurationSec * SAMPLE_RATE));
-  const maxFrameCount = Math.ceil(samples.length / FRAME_HOP);
+  const maxFrameCount = Math.ceil(maxDurationSec * FRAMES_PER_SEC);
   const filterBlock = createHighPassFilter(HIGH_PASS_CUTOFF_HZ);
-  const analyzeFrame = createSpectrumAnalyzer();
   const gate = createActivityGate(maxFrameCount);
   const spectrogram = createSpectrogram(maxFrameCount);
+  const analyzeFrames = createSpectrumAnalyzer(samples, (powers) => {
+    gate.appendFrame(powers);
+    spectrogram.appendFrame(powers);
+  });
   let stream: MonoStream | null = null;
   let sampleCount = 0;
-  let frameStart = 0;
   let windowStart = 0;
   let durationSec = 0;
   let hasEnded = false;
-  let hasSignal = false;
+  let hadEarlierSignal = false;
   let hasLowSampleRate = false;
 
-  function emitWindow(startIndex: number): void {
-    const frameIndex = Math.round(startIndex / FRAME_HOP);
-    if (!(hasSignal || stream?.hasSignal()) || !gate.hasActivity(frameIndex)) return;
+  function hasSignal(): boolean {
+    return hadEarlierSignal || (stream?.hasSignal() ?? false);
+  }
+
+  function emitWindow(startIndex: number, isLast: boolean): void {
+    const frameIndex = Math.round((startIndex / SAMPLE_RATE) * FRAMES_PER_SEC);
+    const activity = gate.locateActivity(frameIndex, isLast);
+    if (activity === 'none' || !hasSignal()) return;
     onWindow({
       startSec: startIndex / SAMPLE_RATE,
+      isLast,
+      hasCentralActivity: activity === 'central',
       copySamples() {
         const copy = new Float32Array(WINDOW_SAMPLE_COUNT);
         copy.set(samples.subarray(startIndex, startIndex + WINDOW_SAMPLE_COUNT));
@@ -62,26 +73,22 @@ export function createRecording(maxDurationSec: number, onWindow: (window: Audio
     target.set(block.subarray(0, target.length));
     filterBlock(target);
     sampleCount += target.length;
-    for (; frameStart + FRAME_LENGTH <= sampleCount; frameStart += FRAME_HOP) {
-      const powers = analyzeFrame(samples.subarray(frameStart, frameStart + FRAME_LENGTH));
-      gate.appendFrame(powers);
-      spectrogram.appendFrame(powers);
+    analyzeFrames(sampleCount);
+    for (; windowStart + WINDOW_SAMPLE_COUNT <= sampleCount; windowStart += HOP_SAMPLE_COUNT) {
+      emitWindow(windowStart, false);
     }
-    for (; windowStart + WINDOW_SAMPLE_COUNT <= sampleCount; windowStart += SAMPLE_RATE)
-      emitWindow(windowStart);
   }
 
   function flushStream(): void {
     stream?.flushOutput();
-    hasSignal ||= stream?.hasSignal() ?? false;
+    hadEarlierSignal = hasSignal();
   }
 
   function endInput(): void {
     if (hasEnded) return;
     hasEnded = true;
     flushStream();
-    const lastStart = Math.max(0, sampleCount - WINDOW_SAMPLE_COUNT);
-    if (lastStart !== windowStart - SAMPLE_RATE) emitWindow(lastStart);
+    emitWindow(Math.max(0, sampleCount - WINDOW_SAMPLE_COUNT), true);
   }
 
   return {
@@ -101,8 +108,9 @@ export function createRecording(maxDurationSec: number, onWindow: (window: Audio
       }
     },
     endInput,
+    // Rounded to a sample, so that thirty buffers of 0.1 s make exactly 3 s.
     getDurationSec: () => Math.round(durationSec * SAMPLE_RATE) / SAMPLE_RATE,
-    hasSignal: () => hasSignal,
+    hasSignal,
     hasLowSampleRate: () => hasLowSampleRate,
     getSpectrogramRows: createRowRenderer(spectrogram),
   };

@@ -2,7 +2,7 @@ import { runExclusively, type Classifier } from 'app/recognition/classifier';
 import { ClassifierError } from 'app/recognition/errors';
 import type { AudioWindow } from 'app/recognition/recording';
 
-export interface ScoredWindow {
+interface ScoredWindow {
   readonly startSec: number;
   /** Valid during the `onScored` call only: an interpreter reuses its output buffer. */
   readonly logits: Float32Array;
@@ -17,16 +17,25 @@ export interface ScoringQueue {
   clearWindows(): void;
 }
 
-export function createScoringQueue(
-  loadClassifier: () => Promise<Classifier>,
-  onScored: (window: ScoredWindow) => void,
-): ScoringQueue {
+interface ScoringQueueOptions {
+  readonly loadClassifier: () => Promise<Classifier>;
+  /** Called once every earlier window is scored, so the choice does not depend on the model's speed. */
+  readonly shouldScore: (window: AudioWindow) => boolean;
+  readonly onScored: (window: ScoredWindow) => void;
+}
+
+export function createScoringQueue({
+  loadClassifier,
+  shouldScore,
+  onScored,
+}: ScoringQueueOptions): ScoringQueue {
   let windows: AudioWindow[] = [];
   let classifier: Classifier | null = null;
   let failure: ClassifierError | null = null;
   let lastRun = scoreWindows();
 
   async function scoreFirstWindow(loadedClassifier: Classifier): Promise<void> {
+    while (windows.length > 0 && !shouldScore(windows[0])) windows.shift();
     const [window] = windows;
     if (!window) return;
     // Inference runs on another thread, so the spectrogram is drawn while it runs.

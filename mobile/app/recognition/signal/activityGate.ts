@@ -1,40 +1,45 @@
-import { BIN_COUNT, FRAMES_PER_WINDOW } from 'app/recognition/signal/spectrum';
+import { createEventDetector } from 'app/recognition/signal/eventDetector';
+import { FRAMES_PER_SEC, FRAMES_PER_WINDOW } from 'app/recognition/signal/spectrum';
+import { createTrillDetector } from 'app/recognition/signal/trillDetector';
 
-const BINS_PER_BAND = 2;
-const FRAMES_PER_CELL = 4;
-const BAND_COUNT = BIN_COUNT / BINS_PER_BAND;
-const MIN_PEAK_TO_MEDIAN_RATIO = 7;
+/** The first frames of a recording hold the filters' start-up transient. */
+const SETTLING_FRAME_COUNT = 4;
+const MARGIN_FRAME_COUNT = FRAMES_PER_SEC / 2;
 
-/** Tells windows that hold a sound event from windows of stationary noise. */
+/** `marginal` means only within half a second of an end of the window that another window overlaps. */
+export type Activity = 'none' | 'marginal' | 'central';
+
+/** Tells windows that hold a sound from windows of stationary noise, in which the model names birds too. */
 export interface ActivityGate {
   appendFrame(powers: Float32Array): void;
-  hasActivity(startFrameIndex: number): boolean;
+  locateActivity(startFrameIndex: number, isLastWindow: boolean): Activity;
 }
 
 export function createActivityGate(maxFrameCount: number): ActivityGate {
-  const bands = Array.from(
-    { length: BAND_COUNT },
-    () => new Float32Array(Math.ceil(maxFrameCount / FRAMES_PER_CELL)),
-  );
+  const eventDetector = createEventDetector(maxFrameCount);
+  const trillDetector = createTrillDetector(maxFrameCount);
   let frameCount = 0;
 
   return {
     appendFrame(powers) {
-      const cellIndex = Math.floor(frameCount++ / FRAMES_PER_CELL);
-      for (let bandIndex = 1; bandIndex < BAND_COUNT; bandIndex++) {
-        bands[bandIndex][cellIndex] += powers[2 * bandIndex] + powers[2 * bandIndex + 1];
-      }
+      eventDetector.appendFrame(powers);
+      trillDetector.appendFrame(powers);
+      frameCount++;
     },
 
-    hasActivity(startFrameIndex) {
-      const startIndex = Math.ceil(startFrameIndex / FRAMES_PER_CELL);
-      const endIndex = Math.floor(
-        Math.min(frameCount, startFrameIndex + FRAMES_PER_WINDOW) / FRAMES_PER_CELL,
-      );
-      return bands.some((band) => {
-        const sorted = band.slice(startIndex, endIndex).sort();
-        return sorted[sorted.length - 1] > MIN_PEAK_TO_MEDIAN_RATIO * sorted[sorted.length >> 1];
-      });
+    locateActivity(startFrameIndex, isLastWindow) {
+      const endFrameIndex = startFrameIndex + FRAMES_PER_WINDOW;
+      const range = {
+        startIndex: Math.max(startFrameIndex, SETTLING_FRAME_COUNT),
+        endIndex: Math.min(endFrameIndex, frameCount),
+      };
+      const centralStart = startFrameIndex === 0 ? 0 : startFrameIndex + MARGIN_FRAME_COUNT;
+      const centralEnd = isLastWindow ? endFrameIndex : endFrameIndex - MARGIN_FRAME_COUNT;
+
+      const eventFrames = eventDetector.findEventFrames(range);
+      const hasCentralEvent = eventFrames.some((index) => index >= centralStart && index < centralEnd);
+      if (hasCentralEvent || trillDetector.hasTrill(range)) return 'central';
+      return eventFrames.length > 0 ? 'marginal' : 'none';
     },
   };
 }

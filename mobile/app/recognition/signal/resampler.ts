@@ -1,10 +1,11 @@
 import { SAMPLE_RATE } from 'app/recognition/classifier';
 
-/** The model's spectrograms end at 15 kHz, so the filter's transition band can lie above that. */
-const MAX_PASSBAND_HZ = 15_000;
-/** End of the passband, as a fraction of an input rate that is too low for `MAX_PASSBAND_HZ`. */
-const MAX_PASSBAND_FRACTION = 0.42;
-const STOPBAND_ATTENUATION_DB = 80;
+/** The model's spectrograms end here, so it does not see aliases above this frequency. */
+const MAX_MODEL_FREQUENCY_HZ = 15_000;
+const MIN_FULL_BAND_RATE = 44_100;
+/** Start of the stopband, as a fraction of an input rate below `MIN_FULL_BAND_RATE`. */
+const LOW_RATE_STOPBAND_FRACTION = 0.6;
+const STOPBAND_ATTENUATION_DB = 61;
 /** Every standard rate needs at most this many phases. Other rates use the nearest earlier phase. */
 const MAX_PHASE_COUNT = 640;
 /** The convolution loop is unrolled by this factor, because Hermes interprets it. */
@@ -33,10 +34,14 @@ function computeGreatestCommonDivisor(left: number, right: number): number {
 }
 
 /** Returns one Kaiser-windowed sinc kernel per fractional input position, sized by Kaiser's formulas. */
-function designKernels(inputRate: number): Float32Array[] {
+function designKernels(inputRate: number): number[][] {
   const lowerRate = Math.min(inputRate, SAMPLE_RATE);
-  const passbandHz = Math.min(MAX_PASSBAND_HZ, MAX_PASSBAND_FRACTION * lowerRate);
-  const transitionRadians = (2 * Math.PI * (lowerRate - 2 * passbandHz)) / inputRate;
+  const stopbandHz =
+    inputRate < MIN_FULL_BAND_RATE
+      ? LOW_RATE_STOPBAND_FRACTION * inputRate
+      : SAMPLE_RATE - MAX_MODEL_FREQUENCY_HZ;
+  // The transition band is centred on the Nyquist frequency of the lower rate.
+  const transitionRadians = (2 * Math.PI * (2 * stopbandHz - lowerRate)) / inputRate;
   const minTapCount = (STOPBAND_ATTENUATION_DB - 8) / (2.285 * transitionRadians);
   const tapCount = Math.ceil(minTapCount / TAPS_PER_ITERATION) * TAPS_PER_ITERATION;
   const beta = 0.1102 * (STOPBAND_ATTENUATION_DB - 8.7);
@@ -45,7 +50,7 @@ function designKernels(inputRate: number): Float32Array[] {
   const radius = tapCount / 2;
 
   return Array.from({ length: phaseCount }, (_, phaseIndex) => {
-    const kernel = new Float32Array(tapCount);
+    const kernel: number[] = [];
     let sum = 0;
     for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
       const distance = tapIndex - (radius - 1) - phaseIndex / phaseCount;
@@ -90,7 +95,7 @@ export function createResampler(inputRate: number): Resampler {
 
 function convolveKernels(
   input: Float32Array,
-  kernels: readonly Float32Array[],
+  kernels: readonly number[][],
   startPosition: number,
   positionStep: number,
   outputCount: number,

@@ -1,3 +1,4 @@
+import { computeQuantile } from 'app/recognition/signal/quantile';
 import { BIN_WIDTH_HZ, FRAMES_PER_WINDOW } from 'app/recognition/signal/spectrum';
 import { encodeBitmap, MAX_INTENSITY } from 'app/recognition/spectrogram/bitmap';
 
@@ -9,14 +10,16 @@ const MAX_FREQUENCY_HZ = 11_000;
 const AXIS_CORNER_HZ = 3000;
 /** Keeps the logarithm of digital silence finite. */
 const MIN_POWER = 1e-20;
-/** A band's noise level is this quantile of every `NOISE_FRAME_STRIDE`-th frame. */
-const NOISE_QUANTILE = 0.35;
-const NOISE_FRAME_STRIDE = 5;
+/** A band's noise level is this quantile of its mean levels over segments of `FRAMES_PER_SEGMENT` frames. */
+const NOISE_QUANTILE = 0.3;
+const FRAMES_PER_SEGMENT = 10;
 /** Levels up to this far above a band's noise level stay pale. */
-const NOISE_MARGIN_DB = 4;
+const NOISE_MARGIN_DB = 3;
 /** Bounds on the range from pale to black: noise alone stays faint, and a loud call keeps a sharp outline. */
-const MIN_RANGE_DB = 22;
+const MIN_RANGE_DB = 25;
 const MAX_RANGE_DB = 42;
+/** Black is at most this far below the loudest sound so far, so the pause after a song is not amplified. */
+const MAX_PEAK_DROP_DB = 10;
 
 /** First FFT bin of each band, followed by the end of the last band. */
 const BAND_EDGES = Array.from({ length: BAND_COUNT + 1 }, (_, edgeIndex) => {
@@ -33,14 +36,6 @@ export interface Spectrogram {
   renderWindow(startFrameIndex: number): string;
 }
 
-function estimateNoiseLevel(levels: Float32Array): number {
-  const subset = new Float32Array(Math.ceil(levels.length / NOISE_FRAME_STRIDE));
-  for (let index = 0, length = subset.length; index < length; index++) {
-    subset[index] = levels[index * NOISE_FRAME_STRIDE];
-  }
-  return subset.sort()[Math.floor(subset.length * NOISE_QUANTILE)];
-}
-
 function drawBand(levels: Float32Array, paleDb: number, rangeDb: number, intensities: Uint8Array): void {
   const maxIntensity = MAX_INTENSITY;
   const scale = maxIntensity / rangeDb;
@@ -54,11 +49,14 @@ function drawBand(levels: Float32Array, paleDb: number, rangeDb: number, intensi
 
 export function createSpectrogram(maxFrameCount: number): Spectrogram {
   const bandLevels = Array.from({ length: BAND_COUNT }, () => new Float32Array(maxFrameCount));
+  const segmentLevels = bandLevels.map(() => new Float32Array(Math.ceil(maxFrameCount / FRAMES_PER_SEGMENT)));
   const peakLevels = new Float32Array(maxFrameCount);
+  const runningPeakLevels = new Float32Array(maxFrameCount);
   let frameCount = 0;
 
   return {
     appendFrame(powers) {
+      const segmentIndex = Math.floor(frameCount / FRAMES_PER_SEGMENT);
       let peakDb = -Infinity;
       for (let bandIndex = 0; bandIndex < BAND_COUNT; bandIndex++) {
         const startBin = BAND_EDGES[bandIndex];
@@ -67,9 +65,12 @@ export function createSpectrogram(maxFrameCount: number): Spectrogram {
         for (let binIndex = startBin; binIndex < endBin; binIndex++) power += powers[binIndex];
         const levelDb = 10 * Math.log10(power / (endBin - startBin) + MIN_POWER);
         bandLevels[bandIndex][frameCount] = levelDb;
+        segmentLevels[bandIndex][segmentIndex] += levelDb / FRAMES_PER_SEGMENT;
         if (levelDb > peakDb) peakDb = levelDb;
       }
-      peakLevels[frameCount++] = peakDb;
+      peakLevels[frameCount] = peakDb;
+      runningPeakLevels[frameCount] = Math.max(peakDb, runningPeakLevels[frameCount - 1] ?? peakDb);
+      frameCount++;
     },
 
     getFrameCount: () => frameCount,
@@ -78,11 +79,19 @@ export function createSpectrogram(maxFrameCount: number): Spectrogram {
       const endIndex = Math.min(frameCount, startFrameIndex + FRAMES_PER_WINDOW);
       // A row that has just begun takes its contrast from the frames before it.
       const contextIndex = Math.max(0, endIndex - FRAMES_PER_WINDOW);
-      const peakDb = Math.max(...peakLevels.subarray(contextIndex, endIndex));
+      const peakDb = Math.max(
+        ...peakLevels.subarray(contextIndex, endIndex),
+        runningPeakLevels[endIndex - 1] - MAX_PEAK_DROP_DB,
+      );
+      const startSegment = Math.floor(contextIndex / FRAMES_PER_SEGMENT);
+      const endSegment = Math.floor(endIndex / FRAMES_PER_SEGMENT);
       const intensities = new Uint8Array(BAND_COUNT * FRAMES_PER_WINDOW);
 
       bandLevels.forEach((levels, bandIndex) => {
-        const noiseDb = estimateNoiseLevel(levels.subarray(contextIndex, endIndex));
+        const noiseDb = computeQuantile(
+          segmentLevels[bandIndex].subarray(startSegment, endSegment),
+          NOISE_QUANTILE,
+        );
         const paleDb = Math.max(noiseDb + NOISE_MARGIN_DB, peakDb - MAX_RANGE_DB);
         const rangeDb = Math.max(peakDb - paleDb, MIN_RANGE_DB);
         const pixelRow = intensities.subarray(bandIndex * FRAMES_PER_WINDOW);
