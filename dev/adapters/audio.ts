@@ -1,6 +1,5 @@
 import type { AudioAdapters } from 'app/adapters/audio';
 import { setKeepAwake } from 'app/native/keepAwake';
-
 import { createAudioDecoder } from './audioDecoder';
 import { loadClassifier } from './classifier';
 import { pickDocument } from './documentPicker';

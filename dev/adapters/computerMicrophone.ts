@@ -1,6 +1,5 @@
 import type { Microphone, MicrophonePermission } from 'app/adapters/audio';
 import { SAMPLE_RATE } from 'app/recognition/classifier';
-
 import { WORKER_DIRECTORY_URL } from '../publicFiles';
 import { CAPTURE_PROCESSOR_NAME } from './captureFormat';
 

@@ -1,5 +1,4 @@
 import type { Microphone } from 'app/adapters/audio';
-
 import { getSelectedSampleUrl } from '../preview/sampleSelection';
 import { createComputerMicrophone } from './computerMicrophone';
 import { createSampleMicrophone } from './sampleMicrophone';

@@ -1,16 +1,15 @@
 import type { Microphone } from 'app/adapters/audio';
 import { SAMPLE_RATE } from 'app/recognition/classifier';
-
+import type { PcmAudio } from 'app/recognition/pcmAudio';
+import { decodeAtRate } from './audioDecoder';
 import { BUFFER_DURATION_SEC } from './captureFormat';
 
 const BUFFER_LENGTH = SAMPLE_RATE * BUFFER_DURATION_SEC;
 const BUFFER_DURATION_MS = BUFFER_DURATION_SEC * 1000;
 
-async function fetchSamples(sampleUrl: string): Promise<Float32Array> {
+async function fetchRecording(sampleUrl: string): Promise<PcmAudio> {
   const response = await fetch(sampleUrl);
-  const context = new OfflineAudioContext({ length: 1, sampleRate: SAMPLE_RATE });
-  const audio = await context.decodeAudioData(await response.arrayBuffer());
-  return audio.getChannelData(0);
+  return decodeAtRate(await response.arrayBuffer(), SAMPLE_RATE);
 }
 
 /** A microphone that delivers the recording at `sampleUrl` in real time, looped, without playing it. */
@@ -20,7 +19,7 @@ export function createSampleMicrophone(sampleUrl: string): Microphone {
     requestPermission: () => Promise.resolve('granted'),
 
     async openStream(onBuffer) {
-      const recording = await fetchSamples(sampleUrl);
+      const recording = await fetchRecording(sampleUrl);
       const startTime = performance.now();
       let bufferCount = 0;
 
@@ -32,10 +31,10 @@ export function createSampleMicrophone(sampleUrl: string): Microphone {
           deliverBuffer,
           startTime + (bufferCount + 1) * BUFFER_DURATION_MS - performance.now(),
         );
-        const samples = new Float32Array(BUFFER_LENGTH).map(
-          (_, index) => recording[(offset + index) % recording.length],
+        const channels = recording.channels.map((channel) =>
+          new Float32Array(BUFFER_LENGTH).map((_, index) => channel[(offset + index) % channel.length]),
         );
-        onBuffer({ channels: [samples], sampleRate: SAMPLE_RATE });
+        onBuffer({ channels, sampleRate: SAMPLE_RATE });
       };
       let timer = window.setTimeout(deliverBuffer, BUFFER_DURATION_MS);
 

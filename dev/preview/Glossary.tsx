@@ -1,17 +1,21 @@
+import { RESOURCES } from 'app/locales/resources';
 import type { ReactElement } from 'react';
+import { SAMPLE_MEMBERS, SAMPLE_PASSWORD } from '../scripts/sampleCommunityData';
 
-import { candidates as candidatesJa } from 'app/locales/ja/candidates';
-import { common as commonJa } from 'app/locales/ja/common';
-import { candidates as candidatesZh } from 'app/locales/zh/candidates';
-import { common as commonZh } from 'app/locales/zh/common';
+const { zh, ja } = RESOURCES;
 
 const TERMS = [
-  [commonZh.tabs.listen, commonJa.tabs.listen, 'Listen', 'records for 12 s; press again after 3 s to stop'],
-  [candidatesZh.title, candidatesJa.title, 'Candidates', 'the likely birds, each with its score'],
-  [candidatesZh.confirm, candidatesJa.confirm, 'Confirm', 'unlocks that bird’s card'],
-  [commonZh.tabs.garden, commonJa.tabs.garden, 'Garden', 'your birds on their branches'],
-  [commonZh.tabs.plaza, commonJa.tabs.plaza, 'Plaza', 'what other members have shared'],
-  [commonZh.tabs.settings, commonJa.tabs.settings, 'Settings', 'language, backup and licences'],
+  [zh.common.tabs.listen, ja.common.tabs.listen, 'Listen', 'records for 12 s; press again after 3 s to stop'],
+  [zh.candidates.title, ja.candidates.title, 'Candidates', 'the likely birds, each with its score'],
+  [zh.candidates.confirm, ja.candidates.confirm, 'Confirm', 'unlocks that bird’s card'],
+  [zh.common.tabs.garden, ja.common.tabs.garden, 'Garden', 'your birds on their branches'],
+  [
+    zh.common.tabs.plaza,
+    ja.common.tabs.plaza,
+    'Plaza',
+    `sign in as ${SAMPLE_MEMBERS[0].username}, password ${SAMPLE_PASSWORD}`,
+  ],
+  [zh.common.tabs.settings, ja.common.tabs.settings, 'Settings', 'language, backup and licences'],
 ];
 
 /** The few words that a reader of English needs to find their way through the app. */

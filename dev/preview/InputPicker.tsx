@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-
 import { SAMPLE_INDEX_URL, type SampleRecording } from '../publicFiles';
 import { getSelectedSampleUrl, setSelectedSampleUrl } from './sampleSelection';
 
@@ -49,7 +48,7 @@ export function InputPicker({ onSampleSelect }: { readonly onSampleSelect: () =>
       <p className="preview-note">
         {recordings?.length === 0
           ? 'The sample recordings could not be downloaded. Run “npm run dev” again with a connection.'
-          : 'Recordings from iNaturalist, by the recordists named. The choice applies from the next recording on.'}
+          : 'Recordings from iNaturalist, by the recordists named.'}
       </p>
     </section>
   );

@@ -1,5 +1,4 @@
 import { useRef, type ReactElement } from 'react';
-
 import { Glossary } from './Glossary';
 import { InputPicker } from './InputPicker';
 import { startListening } from './startListening';
@@ -9,7 +8,7 @@ export function PreviewPage(): ReactElement {
 
   function handleSampleSelect(): void {
     const appDocument = frame.current?.contentDocument;
-    if (appDocument) startListening(appDocument);
+    if (appDocument) void startListening(appDocument);
   }
 
   return (

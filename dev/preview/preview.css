@@ -36,7 +36,7 @@
 
 .preview-panel {
   display: grid;
-  flex: 0 1 540px;
+  flex: 0 1 600px;
   gap: 16px;
 }
 

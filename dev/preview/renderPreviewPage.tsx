@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-
 import { PreviewPage } from './PreviewPage';
 import './preview.css';
 

@@ -3,7 +3,6 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { z } from 'zod';
-
 import { BUNDLED_MODEL_PATH, resolveRepositoryPath } from '../../model/assets/paths';
 import { obtainPinnedFile } from '../../model/assets/pinnedFiles';
 import { readTable } from '../../model/assets/tables';

@@ -1,6 +1,5 @@
 import { loadAndCompile, loadLiteRt, Tensor, type CompiledModel } from '@litertjs/core';
 import { expose } from 'comlink';
-
 import { MODEL_URL, WASM_DIRECTORY_URL } from '../publicFiles';
 
 let model: CompiledModel;

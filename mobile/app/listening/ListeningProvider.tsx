@@ -1,7 +1,6 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-
 import { createListeningController, type ListeningController } from 'app/listening/listeningController';
 import type { ListeningState } from 'app/listening/listeningState';
 import { useServices } from 'app/services';

@@ -1,6 +1,5 @@
 import type { AppStateStatus } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { AudioAdapters } from 'app/adapters/audio';
 import type { CatalogueData } from 'app/domain/catalogue';
 import { acquireClip } from 'app/listening/acquireClip';
@@ -115,6 +114,8 @@ export function createListeningController({
   }
 
   function startRecording(): void {
+    // Reading a picked file from cloud storage can take long, and must not block the record button.
+    if (store.getState().phase === 'pickingFile') resetToIdle(null);
     void runAttempt((context) =>
       acquireRecording(context, (capture) => {
         if (attempt) attempt.capture = capture;

@@ -1,5 +1,4 @@
 import { AudioManager, decodeAudioData, getAudioDuration } from 'react-native-audio-api';
-
 import type { AudioDecoder } from 'app/recognition/importClip';
 
 // The library decodes on another thread through a raw pointer, without retaining the buffer.

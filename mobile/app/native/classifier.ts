@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
-
 import { WINDOW_SAMPLE_COUNT, type Classifier } from 'app/recognition/classifier';
 
 /** Loads the TFLite file that Metro registered as `modelAssetId`. */

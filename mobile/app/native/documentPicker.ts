@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-
 import type { DocumentPickResult, DocumentRequest } from 'app/adapters/documentPicker';
 
 export async function pickDocument({

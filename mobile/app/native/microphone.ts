@@ -5,7 +5,6 @@ import {
   type AudioStreamBuffer,
   type PermissionResponse,
 } from 'expo-audio';
-
 import type { Microphone, MicrophonePermission } from 'app/adapters/audio';
 import { SAMPLE_RATE } from 'app/recognition/classifier';
 import type { PcmAudio } from 'app/recognition/pcmAudio';

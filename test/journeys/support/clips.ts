@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
-
 import { SAMPLE_RATE } from 'app/recognition/classifier';
-
 import { obtainPinnedFile } from '../../../model/assets/pinnedFiles';
 import { encodeWav } from '../../../model/audio/encodeWav';
 import { readModelInput } from '../../../model/audio/readModelInput';

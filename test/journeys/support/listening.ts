@@ -1,7 +1,5 @@
 import { expect, type LaunchOptions, type Locator, type Page } from '@playwright/test';
-
 import { MIN_RECORDING_DURATION_SEC, RECORDING_DURATION_SEC } from 'app/listening/listeningState';
-
 import { MODEL_LOADED_MARK } from '../../../dev/performanceMarks';
 import { resolveRepositoryPath } from '../../../model/assets/paths';
 import { writeOutputFile } from '../../../model/assets/writeOutputFile';
@@ -45,11 +43,21 @@ export function getConfirmButton(page: Page): Locator {
 /** Records from the Listen screen for the minimum duration, and waits for Candidates. */
 export async function identifyBird(page: Page): Promise<void> {
   await getButton(page, zh.listen.start).click();
-  const ring = page.getByRole('progressbar', { name: zh.listen.progress });
-  await expect
-    .poll(async () => Number(await ring.getAttribute('aria-valuenow')), { intervals: [100] })
-    .toBeGreaterThanOrEqual((100 * MIN_RECORDING_DURATION_SEC) / RECORDING_DURATION_SEC);
-  await getButton(page, zh.listen.stop).click();
+  // The page presses Stop itself: on a slow machine, a round trip could outlast the recording.
+  await page.waitForFunction(
+    ({ minPercent, ringLabel, stopLabel }) => {
+      if (Number(document.querySelector(`[aria-label="${ringLabel}"]`)?.ariaValueNow) < minPercent)
+        return false;
+      document.querySelector<HTMLElement>(`[aria-label="${stopLabel}"]`)?.click();
+      return true;
+    },
+    {
+      minPercent: (100 * MIN_RECORDING_DURATION_SEC) / RECORDING_DURATION_SEC,
+      ringLabel: zh.listen.progress,
+      stopLabel: zh.listen.stop,
+    },
+    { polling: 50 },
+  );
   await expect(getCandidatesHeading(page)).toBeVisible();
 }
 

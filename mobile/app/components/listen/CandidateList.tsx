@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
 import { EmptyState } from 'app/components/common/EmptyState';
@@ -13,12 +12,14 @@ import { listNotices } from 'app/components/listen/listNotices';
 import { getCommonName } from 'app/domain/species';
 import type { ListeningOutcome } from 'app/listening/listeningState';
 import { useLanguage } from 'app/locales/useLanguage';
+import { useStackNavigation } from 'app/navigation/routes';
 import { useServices } from 'app/services';
 import { SPACING } from 'app/theme/metrics';
 
 export function CandidateList({ outcome }: { readonly outcome: ListeningOutcome }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const navigation = useStackNavigation();
   const { catalogue } = useServices();
   const { session, spectrogramUris } = outcome;
   const bestCandidate = session.candidates.at(0);
@@ -59,6 +60,11 @@ export function CandidateList({ outcome }: { readonly outcome: ListeningOutcome 
           icon={outcome.hasSignal ? 'ear-hearing' : 'volume-off'}
           title={t('candidates.empty.title')}
           message={outcome.hasSignal ? t('candidates.empty.message') : undefined}
+          action={{
+            variant: 'secondary',
+            label: t('listen.tips'),
+            onPress: () => navigation.navigate('HelpArticle', { topic: 'recording' }),
+          }}
         />
       )}
     </ScrollContent>

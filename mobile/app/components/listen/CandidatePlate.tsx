@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
+import { StyleSheet, View, type ScaledSize } from 'react-native';
 import { FittedPlate } from 'app/components/listen/FittedPlate';
 import { IllustrationCredit } from 'app/components/species/IllustrationCredit';
 import type { Species } from 'app/domain/species';
@@ -11,27 +10,17 @@ import { createThemedStyles } from 'app/theme/useTheme';
 const CHROME_HEIGHT = 270;
 const ROW_HEIGHT = 180;
 const MIN_PLATE_HEIGHT = 170;
-const MAX_PLATE_HEIGHT = 440;
 
-/** Returns the height that a short list leaves for a large picture of its best candidate, or null when too little. */
-export function getPlateHeight(
-  windowHeight: number,
-  fontScale: number,
-  candidateCount: number,
-): number | null {
-  const freeHeight = windowHeight - CHROME_HEIGHT - candidateCount * ROW_HEIGHT * fontScale;
-  return freeHeight < MIN_PLATE_HEIGHT ? null : Math.min(freeHeight, MAX_PLATE_HEIGHT);
+/** Returns whether a list of `candidateCount` rows leaves enough of the window for a large picture. */
+export function hasRoomForPlate({ height, fontScale }: ScaledSize, candidateCount: number): boolean {
+  return height - CHROME_HEIGHT - candidateCount * ROW_HEIGHT * fontScale >= MIN_PLATE_HEIGHT;
 }
 
-interface CandidatePlateProps {
-  readonly species: Species;
-  readonly height: number;
-}
-
-export function CandidatePlate({ species, height }: CandidatePlateProps): ReactElement {
+/** A large picture that grows into the height that its list leaves free. */
+export function CandidatePlate({ species }: { readonly species: Species }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.paper, species.illustrationAsset !== null && styles.margin, { height }]}>
+    <View style={[styles.paper, species.illustrationAsset !== null && styles.margin]}>
       <FittedPlate species={species} style={styles.picture} />
       <IllustrationCredit species={species} />
     </View>
@@ -40,6 +29,8 @@ export function CandidatePlate({ species, height }: CandidatePlateProps): ReactE
 
 const useStyles = createThemedStyles((palette) => ({
   paper: {
+    flexGrow: 1,
+    minHeight: MIN_PLATE_HEIGHT,
     overflow: 'hidden',
     backgroundColor: palette.paper,
     borderRadius: RADIUS.sm,

@@ -2,14 +2,15 @@ import { schemeCategory10 } from 'd3-scale-chromatic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
-import { getPlateHeight } from 'app/components/listen/CandidatePlate';
+import { hasRoomForPlate } from 'app/components/listen/CandidatePlate';
 import { CandidateSummary } from 'app/components/listen/CandidateSummary';
 import { ConfirmControls } from 'app/components/listen/ConfirmControls';
 import { SpectrogramStrip } from 'app/components/listen/SpectrogramStrip';
 import type { Candidate, IdentificationSession } from 'app/domain/identification';
+import { isOnChecklist } from 'app/domain/species';
 import { WINDOW_DURATION_SEC } from 'app/recognition/classifier';
 import { useServices } from 'app/services';
+import { useSettings } from 'app/storage/useSettings';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from 'app/theme/metrics';
 import { createThemedStyles } from 'app/theme/useTheme';
 
@@ -33,8 +34,13 @@ export function CandidateRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const species = useServices().catalogue.getSpecies(candidate.speciesId);
-  const { height, fontScale } = useWindowDimensions();
-  const plateHeight = rankIndex === 0 ? getPlateHeight(height, fontScale, session.candidates.length) : null;
+  const windowSize = useWindowDimensions();
+  const { checklist } = useSettings();
+  // A bird that is not on the checklist is often wrong, so it is never given a large picture.
+  const isFeatured =
+    rankIndex === 0 &&
+    isOnChecklist(species, checklist) &&
+    hasRoomForPlate(windowSize, session.candidates.length);
   const color = schemeCategory10[rankIndex];
   const bestWindow = {
     start: roundToTenth(candidate.windowStartSec),
@@ -42,9 +48,9 @@ export function CandidateRow({
   };
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isFeatured && styles.featuredRow]}>
       <View style={[styles.colorStrip, { backgroundColor: color }]} />
-      <CandidateSummary species={species} score={candidate.score} color={color} plateHeight={plateHeight} />
+      <CandidateSummary species={species} score={candidate.score} color={color} isFeatured={isFeatured} />
       <View style={styles.footer}>
         <View
           accessible
@@ -73,6 +79,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: palette.separator,
   },
+  featuredRow: { flexGrow: 1 },
   colorStrip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
   window: { flexGrow: 1, flexBasis: 96 },

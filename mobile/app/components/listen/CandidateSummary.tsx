@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { Badge } from 'app/components/common/Badge';
 import { Icon } from 'app/components/common/Icon';
@@ -24,17 +23,12 @@ interface CandidateSummaryProps {
   readonly species: Species;
   readonly score: number;
   readonly color: string;
-  /** Height of a large picture that replaces the thumbnail. */
-  readonly plateHeight: number | null;
+  /** Replaces the thumbnail with a large picture. */
+  readonly isFeatured: boolean;
 }
 
 /** A candidate's picture, names, marks and score. Pressing it opens the illustration and unlocks nothing. */
-export function CandidateSummary({
-  species,
-  score,
-  color,
-  plateHeight,
-}: CandidateSummaryProps): ReactElement {
+export function CandidateSummary({ species, score, color, isFeatured }: CandidateSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -54,9 +48,9 @@ export function CandidateSummary({
       onPress={() => navigation.navigate('CardDetail', { speciesId: species.id })}
       style={styles.summary}
     >
-      {plateHeight !== null && <CandidatePlate species={species} height={plateHeight} />}
+      {isFeatured && <CandidatePlate species={species} />}
       <View style={styles.row}>
-        {plateHeight === null && <SpeciesThumbnail species={species} size={thumbnailSize} />}
+        {!isFeatured && <SpeciesThumbnail species={species} size={thumbnailSize} />}
         <View style={styles.details}>
           <View style={styles.title}>
             <AppText size="title3" font="serif" style={styles.name}>
@@ -92,7 +86,7 @@ export function CandidateSummary({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  summary: { gap: SPACING.md },
+  summary: { flexGrow: 1, gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   details: { flex: 1, gap: 3, marginTop: -2 },
   title: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs },

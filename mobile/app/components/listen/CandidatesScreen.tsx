@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ActionStrip, StripButton } from 'app/components/common/ActionStrip';
 import { Screen } from 'app/components/common/Screen';
 import { CandidateList } from 'app/components/listen/CandidateList';
@@ -30,18 +29,19 @@ export function CandidatesScreen({ navigation }: ScreenProps<'Candidates'>): Rea
 
   const actions = (
     <ActionStrip>
-      {outcome?.session.origin === 'import' && (
+      {outcome?.session.origin === 'import' ? (
         <StripButton
           icon="file-music-outline"
           label={t('candidates.importAnother')}
           onPress={importAnotherClip}
         />
+      ) : (
+        <StripButton
+          icon="microphone-outline"
+          label={t('candidates.listenAgain')}
+          onPress={() => navigation.popTo('Listen', { autoStart: true })}
+        />
       )}
-      <StripButton
-        icon="microphone-outline"
-        label={t('candidates.listenAgain')}
-        onPress={() => navigation.popTo('Listen', { autoStart: true })}
-      />
     </ActionStrip>
   );
 

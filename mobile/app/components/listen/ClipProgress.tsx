@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { AppText } from 'app/components/common/AppText';
 import { EmptyState } from 'app/components/common/EmptyState';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
 import { Button } from 'app/components/common/Button';

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { ContentColumn } from 'app/components/common/ContentColumn';
 import { Touchable } from 'app/components/common/Touchable';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Banner } from 'app/components/common/Banner';
 import { useListeningController, useListeningState } from 'app/listening/ListeningProvider';
 

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
-
 import { LabelPlate } from 'app/components/garden/scene/LabelPlate';
 import { BirdImage } from 'app/components/species/BirdImage';
 import { findIllustration } from 'app/components/species/findIllustration';

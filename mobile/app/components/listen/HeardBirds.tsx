@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { useIsShortWindow } from 'app/components/listen/useIsShortWindow';
 import { BirdImage } from 'app/components/species/BirdImage';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { Icon, type IconName } from 'app/components/common/Icon';
 import { Touchable } from 'app/components/common/Touchable';
@@ -70,6 +69,13 @@ export function ListenControls(): ReactElement {
         <View style={styles.side}>
           {canCancel && (
             <SideButton icon="close" label={t('common.cancel')} onPress={controller.cancelAttempt} />
+          )}
+          {canStart && !hasOutcome && (
+            <SideButton
+              icon="lightbulb-outline"
+              label={t('listen.tips')}
+              onPress={() => navigation.navigate('HelpArticle', { topic: 'recording' })}
+            />
           )}
           {canStart && hasOutcome && (
             <SideButton

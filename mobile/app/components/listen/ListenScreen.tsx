@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { Screen } from 'app/components/common/Screen';
 import { ClipProgress } from 'app/components/listen/ClipProgress';
 import { DailyBird } from 'app/components/listen/DailyBird';
@@ -37,11 +36,18 @@ function ListenContent(): ReactElement {
 
 export function ListenScreen(props: ScreenProps<'Listen'>): ReactElement {
   const { t } = useTranslation();
+  const phase = useListeningState((state) => state.phase);
+  const scrollView = useRef<ScrollView>(null);
   useListenNavigation(props);
+
+  // Under large text the content scrolls, and a banner would appear above the visible part.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [phase]);
 
   return (
     <Screen title={t('listen.title')} help={t('listen.help')} footer={<ListenControls />}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollView} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <FailureBanner />
         <ListenContent />
       </ScrollView>

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { useAnnouncement } from 'app/components/common/useAnnouncement';
 import { useListeningState } from 'app/listening/ListeningProvider';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { ContentColumn } from 'app/components/common/ContentColumn';
 import { HeardBirds } from 'app/components/listen/HeardBirds';
 import { SpectrogramStrip } from 'app/components/listen/SpectrogramStrip';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button, type ButtonProps } from 'app/components/common/Button';
 import { EmptyState } from 'app/components/common/EmptyState';
 import { useAnnouncement } from 'app/components/common/useAnnouncement';

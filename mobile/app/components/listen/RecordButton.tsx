@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
-
 import { Icon } from 'app/components/common/Icon';
 import { Touchable } from 'app/components/common/Touchable';
 import { useListeningController, useListeningState } from 'app/listening/ListeningProvider';

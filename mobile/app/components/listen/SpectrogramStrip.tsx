@@ -1,10 +1,13 @@
+import { interpolateMagma } from 'd3-scale-chromatic';
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { AppText } from 'app/components/common/AppText';
 import { BAR_MAX_FONT_SCALE, SPACING } from 'app/theme/metrics';
 import { createThemedStyles, usePaletteName } from 'app/theme/useTheme';
+
+/** The bitmap's colour where there is no sound. */
+const QUIET_COLOR = interpolateMagma(1);
 
 interface SpectrogramStripProps {
   /** Data URI of the bitmap. Without one, the strip is an empty track. */
@@ -26,7 +29,7 @@ export const SpectrogramStrip = memo(function SpectrogramStrip({
   const isDark = usePaletteName() === 'dark';
 
   return (
-    <View aria-hidden style={[styles.track, style]}>
+    <View aria-hidden style={[styles.track, isDark && styles.dimmed, style]}>
       {uri !== undefined && (
         <Image
           // The default policy would write every bitmap to the disk cache.
@@ -35,7 +38,7 @@ export const SpectrogramStrip = memo(function SpectrogramStrip({
           contentFit="fill"
           loading="eager"
           alt=""
-          style={[StyleSheet.absoluteFill, isDark && styles.dimmed]}
+          style={StyleSheet.absoluteFill}
         />
       )}
       {filledFraction < 1 && <View style={[styles.remainder, { left: `${filledFraction * 100}%` }]} />}
@@ -43,7 +46,7 @@ export const SpectrogramStrip = memo(function SpectrogramStrip({
         size="caption2"
         color={uri === undefined ? 'secondaryText' : 'ink'}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.caption}
+        style={[styles.caption, uri !== undefined && styles.captionOnBitmap]}
       >
         {caption}
       </AppText>
@@ -53,7 +56,7 @@ export const SpectrogramStrip = memo(function SpectrogramStrip({
 
 const useStyles = createThemedStyles((palette) => ({
   track: { overflow: 'hidden', backgroundColor: palette.fill },
-  dimmed: { opacity: 0.82 },
+  dimmed: { opacity: 0.9 },
   remainder: {
     position: 'absolute',
     top: 0,
@@ -63,5 +66,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderLeftWidth: 2,
     borderLeftColor: palette.danger,
   },
-  caption: { position: 'absolute', left: SPACING.xs, bottom: 1 },
+  caption: { position: 'absolute', left: 0, bottom: 0, paddingHorizontal: SPACING.xs },
+  captionOnBitmap: { backgroundColor: QUIET_COLOR },
 }));

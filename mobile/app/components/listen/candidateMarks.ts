@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-
 import type { Tone } from 'app/components/common/tone';
 import type { CardSummary } from 'app/domain/card';
 import { isOnChecklist, type Checklist, type Species } from 'app/domain/species';

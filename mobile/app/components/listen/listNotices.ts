@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-
 import type { IconName } from 'app/components/common/Icon';
 import type { ListeningOutcome } from 'app/listening/listeningState';
 

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useToast } from 'app/components/common/Toast';
 import type { IdentificationSession } from 'app/domain/identification';
 import type { SpeciesId } from 'app/domain/species';

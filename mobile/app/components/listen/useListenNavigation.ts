@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
-
 import { useListeningController, useListeningState } from 'app/listening/ListeningProvider';
 import { isCancellable } from 'app/listening/listeningState';
 import type { ScreenProps } from 'app/navigation/routes';

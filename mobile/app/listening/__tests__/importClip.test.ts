@@ -59,6 +59,14 @@ test('the background state that Android reports during its picker does not cance
   expect(getState().phase).toBe('finished');
 });
 
+test('a file that is slow to read does not block the record button', async () => {
+  const { audio, getState, importClip, tapRecordButton } = createImportController();
+  audio.pickDocument.mockReturnValue(new Promise(() => undefined));
+  await importClip();
+  await tapRecordButton();
+  expect(getState().phase).toBe('recording');
+});
+
 test('an import that is cancelled while decoding is never analysed', async () => {
   const { audio, controller, getState } = createImportController();
   const decoding = createDeferred<PcmAudio>();

@@ -7,6 +7,7 @@ export const listen = {
   stop: '结束聆听',
   retryAnalysis: '重新识别',
   import: '导入音频',
+  tips: '聆听技巧',
   lastOutcome: '上次结果',
   progress: '进度',
   status: {

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import packageJson from '../../../package.json';
 
 test('the installed expo-audio streams from a source without noise suppression', () => {

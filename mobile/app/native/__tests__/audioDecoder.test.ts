@@ -1,5 +1,4 @@
 import { AudioManager, decodeAudioData, getAudioDuration } from 'react-native-audio-api';
-
 import { createAudioDecoder } from 'app/native/audioDecoder';
 
 jest.mock('react-native-audio-api', () => ({

@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
-
 import { loadClassifier } from 'app/native/classifier';
 import { WINDOW_SAMPLE_COUNT } from 'app/recognition/classifier';
 

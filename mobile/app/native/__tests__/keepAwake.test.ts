@@ -1,5 +1,4 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-
 import { setKeepAwake } from 'app/native/keepAwake';
 
 jest.mock('expo-keep-awake', () => ({

@@ -1,5 +1,4 @@
 import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-
 import { createMicrophone } from 'app/native/microphone';
 
 jest.mock('expo-audio', () => ({

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-
 import {
   ALPINE_LEAF_WARBLER,
   BULBUL,

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform, type AppStateStatus } from 'react-native';
-
 import { createFakeAudioAdapters } from 'app/__tests__/support/fakeAudio';
 import { renderApp } from 'app/__tests__/support/renderApp';
 import type { MicrophonePermission } from 'app/adapters/audio';

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { createFaultyDatabase } from 'app/__tests__/support/faultyDatabase';
 import { BULBUL, GARDEN_WARBLER } from 'app/__tests__/support/fixtureAssets';
 import { renderApp } from 'app/__tests__/support/renderApp';

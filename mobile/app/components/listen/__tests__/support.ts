@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { FakeAudioAdapters } from 'app/__tests__/support/fakeAudio';
 import { RESOURCES } from 'app/locales/resources';
 
