@@ -13,6 +13,7 @@ let activeBarCount = 0;
 
 /** Shows a bar on standard error, below any others in progress. Draws nothing when that is not a terminal. */
 export function startProgressBar(label: string): ProgressBar {
+  if (!process.stderr.isTTY) return { update: () => {}, stop: () => {} };
   const bar = multiBar.create(1, 0, { label });
   activeBarCount += 1;
   return {

@@ -30,7 +30,7 @@ const UNSHIPPED_PACKAGE_PATTERNS = [
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(@babel\/(?!runtime$)|@jest\/|@types\/|babel-|metro-(?!runtime$))/,
   /^(expo-modules-autolinking|hermes-compiler|loose-envify|type-fest)$/,
-  /^(chalk|commander|find-up|picocolors|plist|semver|tinyglobby|xml2js|yargs)$/,
+  /^(chalk|commander|find-up|picocolors|plist|tinyglobby|xml2js|yargs)$/,
   // Development builds
   /^(expo-dev-client|react-devtools-core|react-refresh|ws)$/,
   // Code for Node or browsers
