@@ -4,7 +4,7 @@ import typescriptEslint from 'typescript-eslint';
 import { dependencyRules } from './lint/dependencies.mjs';
 import { phoneRuntimeRules } from './lint/phoneRuntime.mjs';
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'playwright.config.ts', 'vitest.config.mts'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'playwright.config.mts', 'vitest.config.mts'];
 
 export default defineConfig(
   globalIgnores([

@@ -3,7 +3,14 @@ const APP = './mobile/app';
 const COMMUNITY_CODE = ['community', 'components/plaza', 'components/account'];
 
 /** Components that the community screens share with the garden. They take their data as props. */
-const SHARED_COMPONENTS = ['components/common', 'components/species', 'components/garden/scene'];
+const SHARED_COMPONENTS = [
+  'components/common',
+  'components/species',
+  'components/drawing',
+  'components/garden/geometry',
+  'components/garden/painting',
+  'components/garden/scene',
+];
 
 /** Lets `directories` import only themselves and `allowedPaths` from the app. */
 function restrictAppImports(directories, allowedPaths, message) {
