@@ -16,13 +16,32 @@ async function executeScript(databaseUrl, script) {
     .finally(() => database.destroy());
 }
 
-it('migrates an empty database once when several servers start together, and creates no moderator', async () => {
+async function createEmptyDatabase() {
   const databaseUrl = await createTemporaryDatabase();
   onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
 
-  await Promise.all(Array.from({ length: 6 }, () => migrateDatabase(databaseUrl)));
+it('lets several servers migrate an empty database at once', async () => {
+  const databaseUrl = await createEmptyDatabase();
+  const results = await Promise.allSettled(Array.from({ length: 6 }, () => migrateDatabase(databaseUrl)));
+  expect(results.filter((result) => result.status === 'rejected')).toEqual([]);
+});
 
+it('creates no default moderator', async () => {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
   expect((await executeScript(databaseUrl, 'select * from moderators')).rows).toEqual([]);
+});
+
+it('refuses a database that a newer release has migrated', async () => {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
+  await executeScript(
+    databaseUrl,
+    `insert into kysely_migration values ('9999-future', '9999-01-01T00:00:00.000Z')`,
+  );
+  await expect(migrateDatabase(databaseUrl)).rejects.toThrow('9999-future');
 });
 
 describe('a version 1 database', () => {

@@ -16,18 +16,18 @@ interface ApiOptions extends Services {
 }
 
 /** Parses every body as JSON and accepts an empty one: HTTP clients give a bodiless PUT various content types. */
-function useJsonBodies(api: FastifyInstance): void {
+function registerJsonParser(api: FastifyInstance): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
   api.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
     if (body === '') done(null);
-    else parseJson(request, body, done);
+    else void parseJson(request, body, done);
   });
 }
 
 /** The JSON API that the app calls. */
 export const apiPlugin: FastifyPluginAsync<ApiOptions> = async (api, { allowedOrigins, ...services }) => {
-  useJsonBodies(api);
+  registerJsonParser(api);
   api.setErrorHandler(sendErrorResponse);
   await api.register(cors, {
     origin: [...allowedOrigins],
