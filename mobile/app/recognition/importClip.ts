@@ -21,7 +21,7 @@ export interface ClipFile {
   readBytes(): Promise<ArrayBuffer>;
 }
 
-/** Both methods identify the format by content, and neither may detach `bytes` before `decodeAudio`. */
+/** Both methods identify the format by content. Only `decodeAudio` may detach `bytes`. */
 export interface AudioDecoder {
   /** Reads the duration without decoding. Returns null, or rejects, when it is unknown. */
   probeDurationSec(bytes: ArrayBuffer): Promise<number | null>;

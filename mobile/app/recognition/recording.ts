@@ -74,7 +74,9 @@ export function createRecording(maxDurationSec: number, onWindow: (window: Audio
     filterBlock(target);
     sampleCount += target.length;
     analyzeFrames(sampleCount);
-    for (; windowStart + WINDOW_SAMPLE_COUNT <= sampleCount; windowStart += HOP_SAMPLE_COUNT) {
+    // The window that ends at the last possible sample is left to endInput.
+    const maxEndIndex = Math.min(sampleCount, samples.length - 1);
+    for (; windowStart + WINDOW_SAMPLE_COUNT <= maxEndIndex; windowStart += HOP_SAMPLE_COUNT) {
       emitWindow(windowStart, false);
     }
   }

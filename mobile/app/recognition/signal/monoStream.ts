@@ -18,6 +18,7 @@ export interface MonoStream {
 /** The array passed to `onSamples` is valid during that call only. */
 export function createMonoStream(format: PcmAudio, onSamples: (samples: Float32Array) => void): MonoStream {
   const { sampleRate } = format;
+  if (!(sampleRate >= 1)) throw new RangeError(`sampleRate is ${sampleRate}; expected at least 1`);
   const blockLength = Math.ceil(sampleRate * BLOCK_DURATION_SEC);
   const block = format.channels.map(() => new Float32Array(blockLength));
   const resampler = createResampler(Math.round(sampleRate));

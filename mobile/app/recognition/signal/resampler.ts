@@ -6,8 +6,8 @@ const MIN_FULL_BAND_RATE = 44_100;
 /** Start of the stopband, as a fraction of an input rate below `MIN_FULL_BAND_RATE`. */
 const LOW_RATE_STOPBAND_FRACTION = 0.6;
 const STOPBAND_ATTENUATION_DB = 61;
-/** Every standard rate needs at most this many phases. Other rates use the nearest earlier phase. */
-const MAX_PHASE_COUNT = 640;
+/** Bounds the time to design the kernels. A rate that needs more phases uses the nearest earlier one. */
+const MAX_PHASE_COUNT = 320;
 /** The convolution loop is unrolled by this factor, because Hermes interprets it. */
 const TAPS_PER_ITERATION = 4;
 
