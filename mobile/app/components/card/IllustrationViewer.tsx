@@ -65,7 +65,7 @@ function ViewerContent({ name, illustration, onClose }: ViewerContentProps): Rea
           >
             <Image
               accessible
-              alt={t('card.zoom.illustration', { name })}
+              accessibilityLabel={t('card.zoom.illustration', { name })}
               source={image.source}
               contentFit="contain"
               // The default decodes at the unzoomed size.
