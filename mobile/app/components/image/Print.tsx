@@ -26,6 +26,9 @@ const SEAL_SIZE = 26;
 const MAX_TITLE_WIDTH = 296;
 const CREDIT_FONT_SIZE = 7;
 
+/** The longest credit that two lines hold at `CREDIT_FONT_SIZE`. A longer one is set smaller. */
+const MAX_CREDIT_LENGTH = 250;
+
 export interface PrintTexts {
   readonly title: string;
   readonly subtitle: string;
@@ -62,6 +65,7 @@ export function Print({
     getCenter(picture),
   );
   const creditRect = { ...rule, y: rule.y + rule.height + 2, height: 3 * CREDIT_FONT_SIZE };
+  const creditFontSize = CREDIT_FONT_SIZE * Math.min(1, MAX_CREDIT_LENGTH / (credit?.length ?? 1));
   const legendY = height - 44;
   const cornerX = PRINT_MARGIN - RULE_GAP + QR_SIZE / 2;
 
@@ -102,8 +106,8 @@ export function Print({
             styles.credit,
             {
               fontFamily: getFontFamily('scientific', language),
-              fontSize: CREDIT_FONT_SIZE * scale,
-              lineHeight: 1.31 * CREDIT_FONT_SIZE * scale,
+              fontSize: creditFontSize * scale,
+              lineHeight: 1.31 * creditFontSize * scale,
             },
           ]}
         >
@@ -120,7 +124,7 @@ export function Print({
         <Seal size={SEAL_SIZE * scale} palette={PRINT_PALETTE} />
       </View>
       {renderLine(t('common.appName'), cornerX, 16, 8.5, PRINT_PALETTE.secondaryInk)}
-      {renderLine(title, width / 2, -12, 25, PRINT_PALETTE.ink)}
+      {renderLine(title, width / 2, subtitle === '' ? 0 : -12, 25, PRINT_PALETTE.ink)}
       {renderLine(subtitle, width / 2, 16, 12, PRINT_PALETTE.secondaryInk)}
       {qrUrl !== null && (
         <View

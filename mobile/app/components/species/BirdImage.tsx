@@ -38,4 +38,4 @@ export function BirdImage({ image, width, height, variant = 'normal' }: BirdImag
   );
 }
 
-const styles = StyleSheet.create({ sepia: { opacity: 0.62 } });
+const styles = StyleSheet.create({ sepia: { opacity: 0.5 } });

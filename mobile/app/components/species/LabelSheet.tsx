@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { Canvas } from 'app/components/drawing/Canvas';
@@ -22,17 +22,18 @@ interface LabelSheetProps {
   readonly scale?: number;
   readonly palette: Palette;
   readonly restored?: boolean;
-  readonly hasHole?: boolean;
+  /** Omits the hole and the border, for a sheet that fills a tile. */
+  readonly isTile?: boolean;
 }
 
 /** A poem slip: a species' name on paper with cloud-dyed ends and flecks of gold. */
-export function LabelSheet({
+export const LabelSheet = memo(function LabelSheet({
   species,
   layout,
   scale = 1,
   palette,
   restored = false,
-  hasHole = true,
+  isTile = false,
 }: LabelSheetProps): ReactElement {
   const { width, height, fontSize, columns } = layout;
   const dyeColor = restored ? RESTORED_DYE_COLOR : DYE_COLORS[species.classIndex % DYE_COLORS.length];
@@ -49,15 +50,17 @@ export function LabelSheet({
         <Path d={ornament.washPath} fill={dyeColor} fillOpacity={0.2} />
         <Path d={ornament.bandPath} fill={dyeColor} fillOpacity={0.85} />
         {!restored && <Path d={ornament.fleckPath} fill={GOLD_COLOR} fillOpacity={0.55} />}
-        {hasHole && <Circle cx={width / 2} cy={fontSize * 0.3} r={fontSize * 0.1} fill={SHEET_COLOR} />}
-        <Rect
-          width={width}
-          height={height}
-          fill="none"
-          stroke={restored ? palette.secondaryInk : palette.paperRule}
-          strokeWidth={2 * borderWidth}
-          strokeDasharray={restored ? [4 * borderWidth, 4 * borderWidth] : undefined}
-        />
+        {!isTile && <Circle cx={width / 2} cy={fontSize * 0.3} r={fontSize * 0.1} fill={SHEET_COLOR} />}
+        {!isTile && (
+          <Rect
+            width={width}
+            height={height}
+            fill="none"
+            stroke={restored ? palette.secondaryInk : palette.paperRule}
+            strokeWidth={2 * borderWidth}
+            strokeDasharray={restored ? [4 * borderWidth, 4 * borderWidth] : undefined}
+          />
+        )}
       </Canvas>
       <VerticalText
         columns={columns}
@@ -68,4 +71,4 @@ export function LabelSheet({
       />
     </View>
   );
-}
+});

@@ -34,7 +34,7 @@ function TextBadge({ species, size, variant }: SpeciesThumbnailProps): ReactElem
       layout={{ ...layout, width: size, height: size }}
       palette={palette}
       restored={variant !== 'normal'}
-      hasHole={false}
+      isTile
     />
   );
 }
@@ -43,12 +43,17 @@ function TextBadge({ species, size, variant }: SpeciesThumbnailProps): ReactElem
 export function SpeciesThumbnail({ species, size, variant = 'normal' }: SpeciesThumbnailProps): ReactElement {
   const styles = useStyles();
   const illustration = findIllustration(useServices().assets, species);
-  if (!illustration) return <TextBadge species={species} size={size} variant={variant} />;
-
   const imageSize = size * IMAGE_FRACTION;
+
   return (
     <View aria-hidden style={[styles.paper, { width: size, height: size }]}>
-      <BirdImage image={illustration.thumbnail} width={imageSize} height={imageSize} variant={variant} />
+      {illustration ? (
+        <BirdImage image={illustration.thumbnail} width={imageSize} height={imageSize} variant={variant} />
+      ) : (
+        <View style={variant === 'silhouette' && styles.faded}>
+          <TextBadge species={species} size={size} variant={variant} />
+        </View>
+      )}
     </View>
   );
 }
@@ -61,5 +66,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.sm,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: palette.paperRule,
+    overflow: 'hidden',
   },
+  faded: { opacity: 0.6 },
 }));

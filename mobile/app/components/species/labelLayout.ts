@@ -29,11 +29,9 @@ interface LabelLimits {
   readonly minFontSize: number;
 }
 
-/** Returns the shortest columns for `name`: two, or three for a scientific name with a very long word. */
-function splitIntoColumns(name: string): string[] {
-  const maxLatinLengthEm = 7;
-  if (isLatinText(name)) return breakName(name, Math.min(maxLatinLengthEm, measureLine(name) - 0.1));
-  return breakName(name, Math.min(name.length - 1, Math.floor(name.length / 2) + 1));
+function splitIntoTwoColumns(name: string): string[] {
+  if (isLatinText(name)) return name.split(' ');
+  return breakName(name, Math.floor(name.length / 2) + 1);
 }
 
 function getWidthEm(columns: readonly string[]): number {
@@ -50,7 +48,7 @@ function canSplit(name: string): boolean {
 
 /** Returns the smallest `maxHeight` with which `layoutLabel` can set `name` at `fontSize`. */
 export function getMinLabelHeight(name: string, fontSize: number): number {
-  return getHeightEm(canSplit(name) ? splitIntoColumns(name) : [name]) * fontSize;
+  return getHeightEm(canSplit(name) ? splitIntoTwoColumns(name) : [name]) * fontSize;
 }
 
 /** Fits a vertically written label for `name` within `limits`. */
@@ -68,7 +66,7 @@ export function layoutLabel(name: string, limits: LabelLimits): LabelLayout {
 
   const whole = fitColumns([name]);
   if (!canSplit(name)) return whole;
-  const split = fitColumns(splitIntoColumns(name));
+  const split = fitColumns(splitIntoTwoColumns(name));
   const minGain = whole.fontSize < limits.minFontSize ? 1 : SECOND_COLUMN_MIN_GAIN;
   return split.fontSize > whole.fontSize * minGain ? split : whole;
 }

@@ -27,7 +27,7 @@ const MAX_LABEL_HEIGHT = 1.5;
 const MAX_LABEL_FONT_SIZE = 0.17;
 export const CAPTION_DEPTH = 0.42;
 
-/** Lengths at a `unit` of 1. The width holds three columns at `MIN_FONT_SIZE`. */
+/** Lengths at a `unit` of 1. */
 const MAX_LABEL_WIDTH = 50;
 const THREAD_LENGTH = 6;
 

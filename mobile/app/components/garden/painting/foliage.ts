@@ -34,19 +34,22 @@ const ANTHER_COLOR = '#d9a12e';
 const NODE_SPACING = 11;
 const MAX_LEAF_LENGTH = 16;
 
+const FIRST_BUD_BIRD_COUNT = 2;
 const FIRST_BLOSSOM_BIRD_COUNT = 3;
 
-/** The fractions of leaf buds and of flower buds that have opened. */
-export interface Growth {
+/** The fractions of a twig's nodes that bear each kind of growth. */
+interface Growth {
   readonly leaves: number;
   readonly blossom: number;
+  readonly buds: number;
 }
 
 export function getGrowth(birdCount: number): Growth {
   const fullness = birdCount / SLOTS_PER_PAGE;
   return {
     leaves: birdCount === 0 ? 0 : Math.min(1, 0.8 + fullness),
-    blossom: birdCount < FIRST_BLOSSOM_BIRD_COUNT ? 0 : 0.62 * fullness ** 0.2,
+    blossom: birdCount < FIRST_BLOSSOM_BIRD_COUNT ? 0 : 0.72 * fullness ** 0.5,
+    buds: birdCount < FIRST_BUD_BIRD_COUNT ? 0 : 0.22,
   };
 }
 
@@ -91,7 +94,7 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
       flowers.every((flower) => getDistance(flower, center) > 0.82 * (flower.size + size));
     if (threshold < growth.blossom && hasRoom()) {
       flowers.push({ ...center, angle: outward + Math.PI / 2, size, breadth: random.drawBetween(0.72, 1) });
-    } else if (growth.leaves > 0 && threshold > 0.78) {
+    } else if (threshold >= 1 - growth.buds) {
       buds.push({
         ...movePoint(point, outward, point.radius + 1.3 * unit),
         angle: outward,

@@ -50,7 +50,11 @@ function paintSurroundings(boughs: readonly Limb[], frame: Rect, options: PlateO
   const { seed, width, height, isFlowering = true } = options;
   const space = { seed, unit: UNIT, bounds: { x: 0, y: 0, width, height }, obstacles: [frame] };
   const twigs = growTwigs([], boughs, space);
-  const foliage = growFoliage([...twigs, ...boughs], { leaves: 0.7, blossom: isFlowering ? 0.75 : 0 }, space);
+  const foliage = growFoliage(
+    [...twigs, ...boughs],
+    { leaves: 0.7, blossom: isFlowering ? 0.75 : 0, buds: 0.22 },
+    space,
+  );
   return [
     ...paintBackdrop(options, { ...getCenter(frame), radius: 0.36 * Math.min(width, height) }, seed),
     ...paintBark(boughs, twigs, seed, UNIT),

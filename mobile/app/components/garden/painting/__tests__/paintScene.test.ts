@@ -16,10 +16,10 @@ test('an empty page is bare', () => {
 });
 
 test('the first bird brings leaves and no blossom', () => {
-  const { leaves, flowers } = growPageFoliage(1);
+  const { leaves, flowers, buds } = growPageFoliage(1);
 
   expect(leaves.length).toBeGreaterThan(10);
-  expect(flowers).toEqual([]);
+  expect([...buds, ...flowers]).toEqual([]);
 });
 
 test('blossom increases as the page fills', () => {
