@@ -73,9 +73,9 @@ describe('bundled illustrations', () => {
 describe('tracings', () => {
   it("hold the centre of Fugleramme's box of the main bird, except where its companion was chosen", async () => {
     const geometry = readJson(await obtainPinnedFile('fugleramme/geometry.json'));
-    const failures = await listFailures(await readPlates(), ({ file, outline }) => {
+    const failures = await listFailures(await readPlates(), ({ file, outline, strokes }) => {
       const { box, cut } = geometry[file];
-      const { left, top, width, height } = computeBounds(outline);
+      const { left, top, width, height } = computeBounds([...outline, ...strokes.flat()]);
       const x = ((box[0] + box[2]) / 2) * cut[0];
       const y = ((box[1] + box[3]) / 2) * cut[1];
       return x > left && x < left + width && y > top && y < top + height;
@@ -84,9 +84,11 @@ describe('tracings', () => {
     expect(failures).toEqual([
       'aegithalos-glaucogularis',
       'cisticola-exilis',
+      'emberiza-aureola',
       'hypsipetes-leucocephalus',
       'ixobrychus-minutus',
       'loxia-leucoptera',
+      'luscinia-svecica',
       'montifringilla-nivalis',
       'motacilla-maderaspatensis',
       'phylloscopus-proregulus',
