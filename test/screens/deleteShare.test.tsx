@@ -100,6 +100,16 @@ describe('from My Shares', () => {
     expect(screen.getByText(deleteShare.done)).toBeVisible();
   });
 
+  it('refetches the feed after a deletion that could not be confirmed', async () => {
+    community.server.injectFault(ROUTE, { failure: 'timeout', isApplied: true });
+    community.server.injectFault(LIST_ROUTE, { failure: 'timeout' });
+    await pressButton(zh.common.delete);
+    await pressButton(zh.common.cancel);
+    await goBack();
+    await goBack();
+    expect(screen.getByText(zh.plaza.feed.emptyTitle)).toBeVisible();
+  });
+
   it('says that nothing changed when offline', async () => {
     await community.setOnline(false);
     await pressButton(zh.common.delete);

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import { createCommunity, type Community } from './support/community';
 import { compose, getComposeOptions, submitShare, typePublicText } from './support/compose';
@@ -30,6 +31,11 @@ it('survives leaving the screen', async () => {
   await goBack();
   await pressButton(zh.plaza.shareBirds);
   expectDraftShown();
+});
+
+it("becomes the input's defaultValue after a font scale change, which resets the native text", () => {
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.5 } }));
+  expect(screen.getByLabelText(compose.publicText)).toHaveProp('defaultValue', TEXT);
 });
 
 it.each([500, 429, 'timeout', 'network'] as const)('survives a %s and a restart', async (failure) => {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BULBUL, NUMBERED_SPECIES } from 'app/__tests__/support/fixtureAssets';
 import { PALETTES } from 'app/theme/palette';
 import { RefreshControl } from 'react-native';
-import { createCommunity, flushTasks, type Community } from './support/community';
+import { createCommunity, type Community } from './support/community';
 import { pressButton, zh } from './support/interactions';
 
 jest.useFakeTimers();

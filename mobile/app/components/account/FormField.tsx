@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFieldErrorMessage } from 'app/components/account/useErrorMessages';
 import { IconButton } from 'app/components/common/IconButton';
 import { TextField, type TextFieldProps } from 'app/components/common/TextField';
+import { usePaletteName } from 'app/theme/useTheme';
 
 /** Opens a Latin keyboard that does not alter what is typed. */
 export const USERNAME_INPUT_PROPS = {
@@ -17,8 +19,7 @@ interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   readonly name: FieldPathByValue<Values, string>;
 }
 
-/** An uncontrolled `TextField` that reports to react-hook-form. */
-export function FormField<Values extends FieldValues>({
+function UncontrolledField<Values extends FieldValues>({
   control,
   name,
   onChangeText,
@@ -44,6 +45,14 @@ export function FormField<Values extends FieldValues>({
       {...textFieldProps}
     />
   );
+}
+
+/** An uncontrolled `TextField` that reports to react-hook-form. */
+export function FormField<Values extends FieldValues>(fieldProps: FormFieldProps<Values>): ReactElement {
+  const paletteName = usePaletteName();
+  const { fontScale } = useWindowDimensions();
+  // The native input reverts to `defaultValue` when its text attributes change, so it is remounted instead.
+  return <UncontrolledField key={`${paletteName}-${fontScale}`} {...fieldProps} />;
 }
 
 export function PasswordField<Values extends FieldValues>(fieldProps: FormFieldProps<Values>): ReactElement {

@@ -21,5 +21,5 @@ export function MemberName({ nickname, greyed = false }: MemberNameProps): React
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  nickname: { flexShrink: 1, fontWeight: '600' },
+  nickname: { flexShrink: 1, minWidth: 0, fontWeight: '600' },
 });
