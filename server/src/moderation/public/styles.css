@@ -488,7 +488,7 @@ p.list-end {
   .panel {
     padding: 20px 16px;
   }
-  .decisions form {
+  .decisions form:not(:only-child) {
     flex: 1;
   }
   .decisions .button {
