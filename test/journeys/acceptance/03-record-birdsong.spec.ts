@@ -1,10 +1,18 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getButton, getText, openApp, zh } from '../support/app';
+import { connectToGardenDatabase, getButton, getText, openApp, zh } from '../support/app';
 import { auditScreen } from '../support/audit';
 import { SAMPLE_BIRD } from '../support/clips';
 import { FAKE_MICROPHONE, getCandidateRows, getConfirmButton } from '../support/listening';
 
 test.use(FAKE_MICROPHONE);
+
+/** The first launch fills the species table in the background, and writes its checksum last. */
+async function waitForSpeciesTable(page: Page): Promise<void> {
+  const database = connectToGardenDatabase(page);
+  await expect
+    .poll(() => database.selectRows('SELECT checksum FROM species_checksum'), { timeout: 120_000 })
+    .toHaveLength(1);
+}
 
 /** Describes everything that the origin has stored. */
 function readStorageContents(page: Page) {
@@ -19,6 +27,7 @@ function readStorageContents(page: Page) {
 
 test('acceptance 3: recorded birdsong gives scored candidates and stores no audio', async ({ page }) => {
   await openApp(page);
+  await waitForSpeciesTable(page);
   const storageBefore = await readStorageContents(page);
   const uploadUrls: string[] = [];
   page.on('request', (request) => {
