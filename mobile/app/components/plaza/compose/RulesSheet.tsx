@@ -1,17 +1,14 @@
-import { Checkbox } from 'expo-checkbox';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from 'app/community/useAction';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
-import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
 import { Button } from 'app/components/common/Button';
 import { Sheet } from 'app/components/common/Sheet';
-import { Touchable } from 'app/components/common/Touchable';
 import { CommunityRules } from 'app/components/plaza/CommunityRules';
+import { CheckboxRow } from 'app/components/plaza/compose/CheckboxRow';
 import { SPACING } from 'app/theme/metrics';
-import { PALETTES } from 'app/theme/palette';
 
 interface RulesSheetProps {
   readonly onSubmit: () => Promise<void>;
@@ -53,25 +50,7 @@ export function RulesSheet({ onSubmit, onDismiss }: RulesSheetProps): ReactEleme
               message={t('plaza.compose.submitFailed', { reason: errorMessage })}
             />
           )}
-          {/* The whole row is the control, because the checkbox alone is under the minimum target size. */}
-          <Touchable
-            role="checkbox"
-            label={t('plaza.compose.acceptRules')}
-            aria-checked={isAccepted}
-            onPress={() => setIsAccepted(!isAccepted)}
-            style={styles.acceptance}
-          >
-            <View aria-hidden style={styles.checkboxFrame}>
-              <Checkbox
-                value={isAccepted}
-                color={isAccepted ? PALETTES.light.accent : undefined}
-                style={styles.checkbox}
-              />
-            </View>
-            <AppText size="subhead" style={styles.label}>
-              {t('plaza.compose.acceptRules')}
-            </AppText>
-          </Touchable>
+          <CheckboxRow label={t('plaza.compose.acceptRules')} checked={isAccepted} onChange={setIsAccepted} />
           <Button
             label={errorMessage === null ? t('plaza.compose.submit') : t('common.retry')}
             disabled={!isAccepted || !isVisible}
@@ -81,17 +60,12 @@ export function RulesSheet({ onSubmit, onDismiss }: RulesSheetProps): ReactEleme
         </>
       }
     >
-      <View style={styles.rules}>
+      {/* Focusable, so that a hardware keyboard can scroll the rules. */}
+      <View tabIndex={0} style={styles.rules}>
         <CommunityRules />
       </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  rules: { padding: SPACING.lg },
-  acceptance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  checkboxFrame: { pointerEvents: 'none' },
-  checkbox: { width: 22, height: 22 },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ rules: { padding: SPACING.lg } });
