@@ -1,4 +1,4 @@
-import { clampValue, interpolateValue, type Point, type Size, type Span } from 'app/components/drawing/plane';
+import { clampValue, interpolateValue, type Size, type Span } from 'app/components/drawing/plane';
 import { createRandom } from 'app/components/drawing/random';
 import {
   findLimbPoint,

@@ -16,7 +16,7 @@ export function getSceneScale({ width, height }: Size, fontScale: number): numbe
   return Math.max(1, viewportScale, Math.min(fontScale, width / MIN_LAYOUT_WIDTH));
 }
 
-export interface Scene {
+interface Scene {
   readonly layout: SceneLayout;
   readonly layers: readonly Layer[];
   readonly inscriptionRect: Rect | null;
