@@ -6,6 +6,9 @@ import { renderApp } from 'app/__tests__/support/renderApp';
 import type { MicrophonePermission } from 'app/adapters/audio';
 import { identifyBirds, pressButton, recordBirdsong, zh } from 'app/components/listen/__tests__/support';
 
+// React Navigation gives tabs the button role on iOS.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 let audio = createFakeAudioAdapters();
 
 beforeEach(() => {
@@ -23,7 +26,7 @@ async function emitAppState(appState: AppStateStatus): Promise<void> {
 }
 
 async function pressTab(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name: new RegExp(name) })));
+  await act(async () => fireEvent.press(screen.getByRole(TAB_ROLE, { name: new RegExp(name) })));
 }
 
 describe('at rest', () => {
@@ -161,7 +164,7 @@ describe('while recording', () => {
 
     await pressTab(zh.common.tabs.settings);
     expect(audio.isMicrophoneOpen()).toBe(false);
-    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(zh.common.tabs.settings);
+    expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName(zh.common.tabs.settings);
 
     await pressTab(zh.common.tabs.listen);
     expect(await screen.findByText('聆听被打断了，只分析了前 4 秒。')).toBeVisible();
