@@ -10,6 +10,7 @@ import { OfflineBanner } from 'app/components/plaza/OfflineBanner';
 import { useStackNavigation } from 'app/navigation/routes';
 import { useServices } from 'app/services';
 import { SPACING } from 'app/theme/metrics';
+import { usePalette } from 'app/theme/useTheme';
 
 const PICTURED_SPECIES_IDS = ['tarsiger-cyanurus', 'upupa-epops', 'alcedo-atthis'];
 
@@ -18,6 +19,7 @@ const HEIGHT_PER_BIRD = 140;
 
 function InvitationScene(): ReactElement {
   const navigation = useStackNavigation();
+  const palette = usePalette();
   const { catalogue } = useServices();
   const [size, updateSize] = useMeasuredSize();
   const birdCount = Math.floor((size?.height ?? 0) / HEIGHT_PER_BIRD);
@@ -30,7 +32,7 @@ function InvitationScene(): ReactElement {
   );
 
   return (
-    <View style={styles.scene} onLayout={updateSize}>
+    <View style={[styles.scene, { backgroundColor: palette.paper }]} onLayout={updateSize}>
       <View style={StyleSheet.absoluteFill}>
         {size && (
           <GardenScene

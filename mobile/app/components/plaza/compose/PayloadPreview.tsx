@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMemberSession } from 'app/community/MemberSessionProvider';
@@ -9,9 +9,6 @@ import { MemberName } from 'app/components/plaza/MemberName';
 import type { Species } from 'app/domain/species';
 import { RADIUS, SPACING } from 'app/theme/metrics';
 import { createThemedStyles } from 'app/theme/useTheme';
-
-// The preview renders on every keystroke, and its up to 30 species do not change with the text.
-const MemoizedSpeciesSummary = memo(SpeciesSummary);
 
 interface PayloadPreviewProps {
   readonly selectedSpecies: readonly Species[];
@@ -42,7 +39,7 @@ export function PayloadPreview({ selectedSpecies, publicText }: PayloadPreviewPr
           <AppText color="danger">{t('account.issues.birds_required')}</AppText>
         )}
         {selectedSpecies.map((species) => (
-          <MemoizedSpeciesSummary key={species.id} species={species} />
+          <SpeciesSummary key={species.id} species={species} />
         ))}
       </View>
     </View>
