@@ -1,12 +1,33 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import { openDatabase } from 'app/native/database';
+import type { Database } from 'app/adapters/database';
 
 const mockDatabase = { execAsync: jest.fn(), runAsync: jest.fn(), getAllAsync: jest.fn() };
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => mockDatabase) }));
+const mockOpenDatabaseAsync = jest.fn(async () => mockDatabase);
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: mockOpenDatabaseAsync }));
+
+let openDatabase: () => Promise<Database>;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.isolateModules(() => {
+    ({ openDatabase } = jest.requireActual('app/native/database'));
+  });
+});
 
 test('opens the file name that released versions use', async () => {
   await openDatabase();
-  expect(openDatabaseAsync).toHaveBeenCalledWith('garden.db');
+  expect(mockOpenDatabaseAsync).toHaveBeenCalledWith('garden.db');
+});
+
+test('a remounted app reuses the handle, whose garbage collection would close the connection', async () => {
+  await Promise.all([openDatabase(), openDatabase()]);
+  expect(mockOpenDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a failed open is retried by the next call', async () => {
+  mockOpenDatabaseAsync.mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+  await expect(openDatabase()).rejects.toThrow('SQLITE_CANTOPEN');
+  await openDatabase();
+  expect(mockOpenDatabaseAsync).toHaveBeenCalledTimes(2);
 });
 
 test('runs a script with execAsync, because runAsync ignores all statements but the first', async () => {
