@@ -1,4 +1,5 @@
 import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { createMicrophone } from 'app/native/microphone';
 
 jest.mock('expo-audio', () => ({
@@ -57,6 +58,26 @@ test('a buffer in the planar hardware format is reduced to its first channel', a
   await createMicrophone().openStream(onBuffer);
   emitBuffer([0.5, 0.25, -1, -1], 48_000, 2);
   expect(onBuffer).toHaveBeenCalledWith({ channels: [Float32Array.of(0.5, 0.25)], sampleRate: 48_000 });
+});
+
+describe('zero samples', () => {
+  /** Emits one buffer per sample, and returns the samples that the adapter delivers. */
+  async function streamSamples(samples: number[]) {
+    const { emitBuffer } = mockAudioStream();
+    const deliveredSamples: number[] = [];
+    await createMicrophone().openStream(({ channels }) => deliveredSamples.push(...channels[0]));
+    samples.forEach((sample) => emitBuffer([sample], 48_000, 1));
+    return deliveredSamples;
+  }
+
+  test('after a signal are dropped on Android only, where they mean that a call holds the microphone', async () => {
+    const expectedSamples = Platform.OS === 'android' ? [0.5, 0.25] : [0.5, 0, 0, 0.25];
+    expect(await streamSamples([0.5, 0, 0, 0.25])).toEqual(expectedSamples);
+  });
+
+  test('from the start of the stream are delivered', async () => {
+    expect(await streamSamples([0, 0, 0.5])).toEqual([0, 0, 0.5]);
+  });
 });
 
 test('closing unsubscribes and stops before it releases the shared object', async () => {
