@@ -9,7 +9,10 @@ export interface BackupFile {
 }
 
 export interface BackupFiles {
-  /** Offers `file` to the user. Resolving does not imply that they stored it. */
+  /**
+   * Offers `file` to the user. Resolving does not imply that they stored it. On iOS the share sheet can
+   * still be open then, and a modal would fail to present.
+   */
   readonly shareBackup: (file: BackupFile, anchor?: ShareAnchor) => Promise<void>;
   readonly pickDocument: PickDocument;
 }

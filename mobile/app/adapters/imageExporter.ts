@@ -10,10 +10,10 @@ export interface ImageRequest {
   readonly fileName: string;
 }
 
-/** Exports a view as a JPEG image. Both operations remove their temporary files, and reject on failure. */
+/** Exports a view as a JPEG image. Both operations reject on failure. */
 export interface ImageExporter {
-  /** Asks for add-only access to the photo library first. */
+  /** Asks for add-only access to the photo library first, where the system requires it. */
   readonly saveToPhotos: (request: ImageRequest) => Promise<'saved' | 'denied'>;
-  /** Resolves when the system share sheet closes. */
+  /** Opens the system share sheet, which on iOS can still be open when this resolves. */
   readonly shareImage: (request: ImageRequest, anchor?: ShareAnchor) => Promise<void>;
 }

@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import type { ShareAnchor } from 'app/adapters/shareSheet';
 
 interface ShareRequest {
@@ -23,13 +22,16 @@ export function deleteSharedFiles(): void {
     const directory = getShareDirectory();
     if (directory.exists) directory.delete();
   } catch {
-    // Failed cleanup must not fail a launch or a finished share. The next call tries again.
+    // Failed cleanup must not fail a launch or a share. The next call tries again.
   }
 }
 
 /**
- * Writes a temporary file and opens the system share sheet for it. Resolves when the sheet closes, whether or
- * not a receiver was chosen: expo-sharing does not report that.
+ * Writes a temporary file and opens the system share sheet for it. expo-sharing does not report whether a
+ * receiver was chosen.
+ *
+ * The file stays until the next share or launch. An Android receiver may read it after the sheet has closed,
+ * and iOS resolves when a receiver is cancelled, while the sheet stays open for another choice.
  */
 export async function shareFile({ fileName, mimeType, anchor, writeFile }: ShareRequest): Promise<void> {
   deleteSharedFiles();
@@ -43,7 +45,4 @@ export async function shareFile({ fileName, mimeType, anchor, writeFile }: Share
     deleteSharedFiles();
     throw error;
   }
-  // An Android receiver, such as a cloud drive, may read the file after the sheet has closed.
-  // There the file stays until the next share or launch.
-  if (Platform.OS === 'ios') deleteSharedFiles();
 }

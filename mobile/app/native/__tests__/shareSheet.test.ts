@@ -1,6 +1,5 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { createBackupFiles } from 'app/native/backupFiles';
 import { shareFile } from 'app/native/shareSheet';
 
@@ -36,9 +35,9 @@ test('the MIME type and the iPad anchor are passed on', async () => {
   });
 });
 
-test('the file outlives the sheet on Android only, where a receiver may still read it', async () => {
+test('the file still exists when sharing resolves, because a receiver may read it later', async () => {
   await createBackupFiles().shareBackup(BACKUP);
-  expect(getSharedFile().exists).toBe(Platform.OS === 'android');
+  expect(getSharedFile().exists).toBe(true);
 });
 
 test('the file is gone after the next share', async () => {
