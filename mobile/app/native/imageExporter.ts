@@ -1,9 +1,19 @@
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { type ImageExporter, JPEG_QUALITY } from 'app/adapters/imageExporter';
 import { shareFile } from 'app/native/shareSheet';
+
+/** Android 11, from which an app adds images without a permission. */
+const SCOPED_STORAGE_API_LEVEL = 30;
+
+async function requestAddPermission(): Promise<boolean> {
+  // On Android 11 and 12 the library would still request storage access, which covers all of the user's photos.
+  if (Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL) return true;
+  const isWriteOnly = true;
+  return (await requestPermissionsAsync(isWriteOnly)).granted;
+}
 
 async function withCapture(view: View, consumeFile: (uri: string) => Promise<unknown>): Promise<void> {
   // `width` and `height` are omitted: they would stretch the captured bitmap instead of redrawing the view.
@@ -20,9 +30,7 @@ async function withCapture(view: View, consumeFile: (uri: string) => Promise<unk
 export function createImageExporter(): ImageExporter {
   return {
     saveToPhotos: async ({ view }) => {
-      const isWriteOnly = true;
-      const { granted } = await requestPermissionsAsync(isWriteOnly);
-      if (!granted) return 'denied';
+      if (!(await requestAddPermission())) return 'denied';
       await withCapture(view, (uri) => Asset.create(uri));
       return 'saved';
     },

@@ -19,8 +19,13 @@ function setPermission(granted: boolean) {
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted } as never);
 }
 
+function setPlatformVersion(version: number) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
+
 beforeEach(async () => {
   jest.clearAllMocks();
+  setPlatformVersion(29);
   setPermission(true);
   await capturedFile.write('jpeg bytes');
   jest.mocked(captureRef).mockResolvedValue(captureResult);
@@ -30,6 +35,14 @@ test('asks for add-only access to Photos', async () => {
   await saveToPhotos(REQUEST);
 
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true);
+});
+
+test('asks for no access from Android API level 30', async () => {
+  setPlatformVersion(30);
+
+  await saveToPhotos(REQUEST);
+
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
 });
 
 test('captures nothing when access is denied', async () => {
