@@ -20,3 +20,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 5000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// The preset's Modal never calls `onDismiss`, which iOS emits after `visible` turns false.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default;
+  const { Platform } = jest.requireActual('react-native');
+
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      if (Platform.OS === 'ios' && previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

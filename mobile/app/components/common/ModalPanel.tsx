@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from 'app/theme/metrics';
@@ -30,6 +30,8 @@ export function ModalPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtBottom = position === 'bottom';
+  // `onModalHide` precedes the dismissal of the view controller on iOS, and only iOS emits `onDismiss`.
+  const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <ReactNativeModal
@@ -43,9 +45,19 @@ export function ModalPanel({
       // A backdrop that is still animating when the content's animation ends flashes for one frame.
       backdropTransitionOutTiming={1}
       backdropOpacity={0.45}
-      onBackdropPress={onClose}
+      // The default backdrop is an unlabelled control that a screen reader would focus first.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+          testID="modal-backdrop"
+        />
+      }
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenHandler}
       style={[
         styles.container,
         { paddingTop: insets.top + SPACING.xl },
@@ -69,6 +81,7 @@ export function ModalPanel({
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   container: { margin: 0, alignItems: 'center' },
   bottomContainer: { justifyContent: 'flex-end' },
   panel: { width: '100%', flexShrink: 1, overflow: 'hidden', backgroundColor: palette.surface },
