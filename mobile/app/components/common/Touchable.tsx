@@ -7,6 +7,8 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { LANGUAGE_TAGS } from 'app/domain/language';
+import { useLanguage } from 'app/locales/useLanguage';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from 'app/theme/metrics';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -24,10 +26,13 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const language = useLanguage();
   return (
     <Pressable
       role={role}
       aria-label={label}
+      // VoiceOver would read Han characters in the device's language.
+      accessibilityLanguage={LANGUAGE_TAGS[language]}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
