@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from 'app/components/common/Toast';
+import { useAction } from 'app/components/common/useAction';
 import type { IdentificationSession } from 'app/domain/identification';
 import type { SpeciesId } from 'app/domain/species';
 import { useStackNavigation } from 'app/navigation/routes';
@@ -28,30 +29,19 @@ export function useConfirmation(session: IdentificationSession, speciesId: Speci
   const navigation = useStackNavigation();
   const showToast = useToast();
   const isConfirmed = useIsConfirmed(session, speciesId);
-  const [failedAction, setFailedAction] = useState<ConfirmationAction | null>(null);
+  const [lastAction, setLastAction] = useState<ConfirmationAction | null>(null);
   const [isNoteDialogOpen, setIsNoteDialogOpen] = useState(false);
-  const isWriting = useRef(false);
-
-  async function runAction(action: ConfirmationAction, writeChange: () => Promise<void>): Promise<void> {
-    if (isWriting.current) return;
-    isWriting.current = true;
-    setFailedAction(null);
-    try {
-      await writeChange();
-    } catch {
-      setFailedAction(action);
-    } finally {
-      isWriting.current = false;
-    }
-  }
+  const { error, runAction } = useAction();
 
   async function writeConfirmation(): Promise<void> {
+    setLastAction('confirm');
     await garden.confirmCandidate(session, speciesId);
     device.playSuccessHaptic();
     if (navigation.isFocused()) navigation.navigate('CardDetail', { speciesId });
   }
 
   async function writeUndo(options: { readonly deleteNote: boolean }): Promise<void> {
+    setLastAction('undo');
     setIsNoteDialogOpen(false);
     const result = await garden.undoConfirmation(session, speciesId, options);
     if (result === 'wouldDeleteNote') setIsNoteDialogOpen(true);
@@ -60,10 +50,10 @@ export function useConfirmation(session: IdentificationSession, speciesId: Speci
 
   return {
     isConfirmed,
-    failedAction,
+    failedAction: error === null ? null : lastAction,
     isNoteDialogOpen,
-    confirmCandidate: () => void runAction('confirm', writeConfirmation),
-    undoConfirmation: (options) => void runAction('undo', () => writeUndo(options)),
+    confirmCandidate: () => void runAction(writeConfirmation),
+    undoConfirmation: (options) => void runAction(() => writeUndo(options)),
     closeNoteDialog: () => setIsNoteDialogOpen(false),
   };
 }
