@@ -5,7 +5,7 @@ export const candidates: Translation<typeof zh> = {
   title: '候補',
   help: 'スコアは0から1の値で、音がその種にどれだけ似ているかを表します。正解の確率ではありません。声紋はスコアが最も高かった3秒間で、横が時間、上ほど高い音です。\n行をタップすると、カードを解放せずに大きな絵を見られます。目録は「設定」で変更できます。',
   warning:
-    '候補は間違っていることがあり、スコアは正解率ではありません。場所・姿・声を確かめてから確認してください。',
+    '候補は間違っていることがあり、スコアは正解率ではありません。場所・姿・声と照らし合わせてから確認してください。',
   referenceOnly: '参考用：読み込んだ音声の候補は確認できず、庭にも加わりません。',
   listenAgain: 'もう一度聴く',
   importAnother: '別の音声を開く',
@@ -30,11 +30,11 @@ export const candidates: Translation<typeof zh> = {
   },
   card: { new: 'はじめての鳥', restored: '未解放', confirmed: '確認{{total}}回' },
   checklist: {
-    listed: { china: '中国で記録あり', japan: '日本で記録あり', both: '日中で記録あり' },
-    unlisted: { china: '中国の目録にない種', japan: '日本の目録にない種', both: '日中の目録にない種' },
+    listed: { china: '中国で記録あり', japan: '日本で記録あり', both: '日本と中国で記録あり' },
+    unlisted: { china: '中国の目録にない種', japan: '日本の目録にない種', both: '日本と中国の目録にない種' },
   },
   notice: {
-    interrupted: '途中で中断されたため、最初の{{seconds}}秒だけを解析しました。',
+    interrupted: '聴き取りが中断されたため、最初の{{seconds}}秒だけを解析しました。',
     noSignal: {
       mic: 'マイクから音が届いていません。ミュートになっていないか、ほかのアプリが使っていないか確かめてください。',
       import: 'この音声には音が入っていません。',

@@ -4,7 +4,7 @@ import type { listen as zh } from 'app/locales/zh/listen';
 export const listen: Translation<typeof zh> = {
   title: '聴く',
   help: '鳥の声が聞こえたら緑のボタンをタップし、端末の下側にあるマイクを向けて静かに待ちます。聴き取りは12秒間で、3秒を過ぎればもう一度タップして早めに終えられます。通信は必要ありません。\n3〜30秒、20 MB以下の音声も読み込めます。その結果は参考用で、カードは解放されません。',
-  reminder: '静かに観察し、野鳥に鳴き声を流さないでください',
+  reminder: '静かに観察し、野鳥に鳴き声を聞かせないでください',
   privacy: '音は端末内で処理し、保存も送信もしません',
   start: '聴き取りを開始',
   stop: '聴き取りを終了',
@@ -39,7 +39,7 @@ export const listen: Translation<typeof zh> = {
   },
   recordingFailure: {
     tooShort: '音が短すぎます。3秒以上聴かせてください。',
-    interrupted: '3秒に届く前に中断されたため、識別できませんでした。',
+    interrupted: '3秒たたないうちに中断されたため、識別できませんでした。',
     unavailable: 'マイクを使えません。通話やほかのアプリが使用している可能性があります。',
   },
   clip: {

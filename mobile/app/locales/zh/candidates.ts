@@ -14,7 +14,7 @@ export const candidates = {
   confirm: '确认',
   confirmLabel: '确认{{name}}',
   confirmed: '已确认',
-  confirmFailed: '没能保存这次确认。请确认手机还有存储空间，然后再试一次。',
+  confirmFailed: '没能保存这次确认。请检查手机的存储空间，然后重试。',
   undo: '撤销',
   undoLabel: '撤销确认{{name}}',
   undone: '已撤销确认',

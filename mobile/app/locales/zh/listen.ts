@@ -46,9 +46,9 @@ export const listen = {
       tooShort: '音频须为 3–30 秒，且不超过 20 MB。这段音频太短了。',
       tooLong: '音频须为 3–30 秒，且不超过 20 MB。这段音频太长了。',
       unsupported: '不支持此音频。请选择完好的 WAV、MP3、M4A、AAC、FLAC 或 Ogg 文件。',
-      unreadable: '读取不了这个文件。如果它存在云盘里，请先下载到手机。',
+      unreadable: '无法读取这个文件。如果它在网盘里，请先下载到本机。',
     },
   },
-  modelFailed: '识别模型没能加载。请确认手机还有存储空间，然后重试。',
+  modelFailed: '识别模型没能加载。请检查手机的存储空间，然后重试。',
   analysisFailed: '识别模型没能运行。这段声音还在，可以直接重试。',
 } as const;
