@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Card } from 'app/domain/card';
 import { normalizeNote } from 'app/domain/note';
+import { getLocalDate } from 'app/domain/timestamp';
 
 // Expo installs this global in Hermes, but only the DOM library, which the app omits, declares it.
 declare const TextDecoder: new (
@@ -8,7 +9,7 @@ declare const TextDecoder: new (
   options: { fatal: boolean },
 ) => { decode: (bytes: Uint8Array) => string };
 
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT_VERSION = 1;
 
 export const MAX_BACKUP_SIZE_MB = 64;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_SIZE_MB * 1024 ** 2;
@@ -18,13 +19,13 @@ export type BackupCard = Pick<
   'speciesId' | 'firstConfirmedAt' | 'confirmCount' | 'note' | 'gardenPage' | 'slot'
 >;
 
-export interface Backup {
+interface Backup {
   readonly formatVersion: number;
   readonly exportedAt: string;
   readonly cards: readonly BackupCard[];
 }
 
-export type BackupRefusal =
+type BackupRefusal =
   | { readonly kind: 'tooLarge' | 'unreadable' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' }
   | { readonly kind: 'newerVersion'; readonly formatVersion: number }
   | { readonly kind: 'invalidHeader'; readonly field: string }
@@ -83,7 +84,7 @@ export function serializeBackup(cards: readonly BackupCard[], exportedAt: string
 }
 
 export function getBackupFileName(exportedAt: string): string {
-  return `songbough-backup-${exportedAt.slice(0, 10)}.json`;
+  return `songbough-backup-${getLocalDate(exportedAt)}.json`;
 }
 
 function decodeText(bytes: Uint8Array): string {
@@ -129,7 +130,8 @@ export function parseBackup(bytes: Uint8Array): Backup {
   }
 
   const result = backupSchema.safeParse(json);
-  if (!result.success)
+  if (!result.success) {
     throw new BackupRefusedError(classifySchemaError(json, result.error), { cause: result.error });
+  }
   return result.data;
 }

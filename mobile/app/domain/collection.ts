@@ -1,6 +1,8 @@
 import type { CardSummary } from 'app/domain/card';
 import type { Catalogue } from 'app/domain/catalogue';
+import { groupItems } from 'app/domain/groups';
 import { isOnChecklist, type Family, type Species, type SpeciesId } from 'app/domain/species';
+import { getLocalDateTime, getLocalMonth } from 'app/domain/timestamp';
 
 type CardMap = ReadonlyMap<SpeciesId, CardSummary>;
 
@@ -21,7 +23,7 @@ export interface CollectionEntry {
   readonly card: CardSummary | undefined;
 }
 
-export interface Progress {
+interface Progress {
   readonly collectedCount: number;
   readonly totalCount: number;
 }
@@ -61,20 +63,6 @@ function computeProgress(entries: readonly CollectionEntry[]): Progress {
   return { collectedCount: entries.filter((entry) => entry.card).length, totalCount: entries.length };
 }
 
-function groupEntries<Entry, Key>(
-  entries: readonly Entry[],
-  getKey: (entry: Entry) => Key,
-): Map<Key, Entry[]> {
-  const groups = new Map<Key, Entry[]>();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    const group = groups.get(key) ?? [];
-    group.push(entry);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 function listIllustratedEntries(
   catalogue: Catalogue,
   cards: CardMap,
@@ -93,14 +81,14 @@ function listCollectedEntries(
 ): { species: Species; card: CardSummary }[] {
   return Array.from(cards.values(), (card) => ({
     card,
-    localTime: Date.parse(`${card.firstConfirmedAt.slice(0, 19)}Z`),
+    localTime: Date.parse(`${getLocalDateTime(card.firstConfirmedAt)}Z`),
   }))
     .sort((first, second) => second.localTime - first.localTime)
     .map(({ card }) => ({ species: catalogue.getSpecies(card.speciesId), card }))
     .filter(({ species }) => isInRegion(species, region));
 }
 
-export interface Collection {
+interface Collection {
   /** Follows `filter.region`, and ignores `filter.collectedOnly`. */
   readonly overview: CollectionOverview;
   /** The non-empty sections. */
@@ -117,7 +105,7 @@ export function buildCollection(
   const illustratedEntries = listIllustratedEntries(catalogue, cards, filter.region);
   const collectedEntries = listCollectedEntries(catalogue, cards, filter.region);
   const textOnlyEntries = collectedEntries.filter(isTextOnly);
-  const entriesByFamily = groupEntries(illustratedEntries, (entry) => entry.species.family);
+  const entriesByFamily = groupItems(illustratedEntries, (entry) => entry.species.family);
 
   function buildFamilySections(): CollectionSection[] {
     const familySections = catalogue.families.map((family): CollectionSection => {
@@ -134,7 +122,9 @@ export function buildCollection(
   }
 
   function buildDateSections(): CollectionSection[] {
-    const entriesByMonth = groupEntries(collectedEntries, (entry) => entry.card.firstConfirmedAt.slice(0, 7));
+    const entriesByMonth = groupItems(collectedEntries, (entry) =>
+      getLocalMonth(entry.card.firstConfirmedAt),
+    );
     const monthSections = Array.from(entriesByMonth, ([month, entries]): CollectionSection => {
       return { kind: 'month', key: month, timestamp: `${month}-01T00:00:00Z`, entries };
     });

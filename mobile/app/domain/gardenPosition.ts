@@ -3,7 +3,7 @@ import { SLOTS_PER_PAGE, type GardenPosition } from 'app/domain/card';
 /** The 6,421 recognisable species fill 215 pages; the remainder lets a user leave gaps. */
 export const MAX_GARDEN_PAGE_COUNT = 250;
 
-export interface PositionAllocator {
+interface PositionAllocator {
   /** Marks `position` as occupied. Returns false when it is invalid or already occupied. */
   readonly claimPosition: (position: GardenPosition) => boolean;
   readonly claimFirstFreePosition: () => GardenPosition;

@@ -25,16 +25,21 @@ export function countExcessCharacters(editedNote: string, savedNote: string): nu
   return Math.max(0, countCharacters(editedNote) - maxLength);
 }
 
-/** Appends to `localNote` the paragraphs (lines) of `importedNote` that it does not have. Nothing is cut. */
-export function joinNotes(localNote: string, importedNote: string): string {
-  if (localNote === '' || localNote === importedNote) return importedNote;
-
-  const localParagraphs = new Set(localNote.split('\n').map((line) => line.trim()));
-  const addition = importedNote
+/** Returns the paragraphs (lines) of `note` that `baseNote` does not have, with the blank lines between them. */
+export function extractNewParagraphs(note: string, baseNote: string): string {
+  const baseParagraphs = new Set(baseNote.split('\n').map((line) => line.trim()));
+  return note
     .split('\n')
-    .filter((line) => line.trim() === '' || !localParagraphs.has(line.trim()))
+    .filter((line) => line.trim() === '' || !baseParagraphs.has(line.trim()))
     .join('\n')
     .replace(/^\s*\n/, '')
     .trimEnd();
-  return addition === '' ? localNote : `${localNote}\n\n${addition}`;
+}
+
+/** Appends to `localNote` the paragraphs of `importedNote` that it does not have. Nothing is truncated. */
+export function joinNotes(localNote: string, importedNote: string): string {
+  if (localNote === '' || localNote === importedNote) return importedNote;
+
+  const newParagraphs = extractNewParagraphs(importedNote, localNote);
+  return newParagraphs === '' ? localNote : `${localNote}\n\n${newParagraphs}`;
 }

@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A rejection reaches only its own caller. */
 export function createSerialQueue(): EnqueueTask {

@@ -2,9 +2,22 @@ import { LANGUAGE_TAGS, type Language } from 'app/domain/language';
 
 const MS_PER_MINUTE = 60_000;
 
+/** Returns the date and time at the UTC offset of `timestamp`, without the offset. */
+export function getLocalDateTime(timestamp: string): string {
+  return timestamp.slice(0, 'YYYY-MM-DDThh:mm:ss'.length);
+}
+
+export function getLocalDate(timestamp: string): string {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function getLocalMonth(timestamp: string): string {
+  return timestamp.slice(0, 'YYYY-MM'.length);
+}
+
 /** Formats `date` as ISO 8601 with a UTC offset, by default the device's: `2027-01-01T00:30:00+09:00`. */
 export function formatTimestamp(date: Date, offsetMinutes: number = -date.getTimezoneOffset()): string {
-  const localTime = new Date(date.getTime() + offsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 19);
+  const localTime = getLocalDateTime(new Date(date.getTime() + offsetMinutes * MS_PER_MINUTE).toISOString());
   const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
   return `${localTime}${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
@@ -18,7 +31,7 @@ function createLocalDateFormatter(options: Intl.DateTimeFormatOptions): Timestam
 
   return (timestamp, language) => {
     formats[language] ??= new Intl.DateTimeFormat(LANGUAGE_TAGS[language], { ...options, timeZone: 'UTC' });
-    return formats[language].format(new Date(`${timestamp.slice(0, 10)}T00:00:00Z`));
+    return formats[language].format(new Date(`${getLocalDate(timestamp)}T00:00:00Z`));
   };
 }
 

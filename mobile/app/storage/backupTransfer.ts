@@ -10,14 +10,21 @@ import type { ImportSummary } from 'app/domain/backupMerge';
 import { formatTimestamp } from 'app/domain/timestamp';
 import type { GardenStore } from 'app/storage/gardenStore';
 
-export interface ExportedBackup extends BackupFile {
+export interface ExportSummary {
   readonly exportedAt: string;
+  readonly fileName: string;
+  readonly cardCount: number;
 }
 
-export async function exportBackup(garden: GardenStore): Promise<ExportedBackup> {
+export async function exportBackup(garden: GardenStore): Promise<BackupFile & ExportSummary> {
   const cards = await garden.readAllCards();
   const exportedAt = formatTimestamp(new Date());
-  return { exportedAt, fileName: getBackupFileName(exportedAt), text: serializeBackup(cards, exportedAt) };
+  return {
+    exportedAt,
+    fileName: getBackupFileName(exportedAt),
+    cardCount: cards.length,
+    text: serializeBackup(cards, exportedAt),
+  };
 }
 
 /**

@@ -3,7 +3,7 @@ import type { Card, CardSummary, GardenPosition } from 'app/domain/card';
 import type { SpeciesId } from 'app/domain/species';
 import { splitIntoBatches } from 'app/storage/batches';
 
-type Row<Record> = Omit<Record, 'unlocked'> & { readonly unlocked: 0 | 1 };
+type Row<Fields> = Omit<Fields, 'unlocked'> & { readonly unlocked: 0 | 1 };
 
 const SUMMARY_COLUMNS = `id, species_id AS speciesId, unlocked, source, first_confirmed_at AS firstConfirmedAt,
   confirm_count AS confirmCount, garden_page AS gardenPage, slot`;

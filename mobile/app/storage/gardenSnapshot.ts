@@ -1,12 +1,11 @@
 import type { CardSummary } from 'app/domain/card';
 import type { Catalogue } from 'app/domain/catalogue';
 import type { Confirmation } from 'app/domain/confirmation';
+import { groupItems } from 'app/domain/groups';
 import type { SpeciesId } from 'app/domain/species';
 
 export interface GardenSummary {
   readonly cardCount: number;
-  /** Cards of species that have an illustration. */
-  readonly illustratedCount: number;
   /** Pages up to the last one that holds a card; at least 1. */
   readonly pageCount: number;
 }
@@ -25,6 +24,8 @@ export interface GardenSnapshot extends CardIndex {
   readonly confirmations: ReadonlyMap<SpeciesId, Confirmation>;
   /** Species whose card was added or unlocked, and that the garden has yet to show; oldest first. */
   readonly arrivedSpeciesIds: readonly SpeciesId[];
+  /** Increments after each write that may have changed a note. */
+  readonly noteRevision: number;
 }
 
 /** Omits cards of species that `catalogue` lacks. They stay in the database and in backups. */
@@ -33,20 +34,12 @@ export function indexCards(allCards: Iterable<CardSummary>, catalogue: Catalogue
     .filter((card) => catalogue.findSpecies(card.speciesId))
     .sort((first, second) => first.gardenPage - second.gardenPage || first.slot - second.slot);
 
-  const cardsByPage = new Map<number, CardSummary[]>();
-  for (const card of cards) {
-    const pageCards = cardsByPage.get(card.gardenPage) ?? [];
-    pageCards.push(card);
-    cardsByPage.set(card.gardenPage, pageCards);
-  }
-
   return {
     cardsBySpeciesId: new Map(cards.map((card) => [card.speciesId, card])),
-    cardsByPage,
+    cardsByPage: groupItems(cards, (card) => card.gardenPage),
     unlockedSpeciesIds: cards.filter((card) => card.unlocked).map((card) => card.speciesId),
     summary: {
       cardCount: cards.length,
-      illustratedCount: cards.filter((card) => catalogue.getSpecies(card.speciesId).illustrationAsset).length,
       pageCount: (cards.at(-1)?.gardenPage ?? 0) + 1,
     },
   };

@@ -27,7 +27,12 @@ import {
 import type { Connection } from 'app/storage/connection';
 import { indexCards, type GardenSnapshot } from 'app/storage/gardenSnapshot';
 
-export type UndoResult = 'undone' | 'wouldDeleteNote';
+type UndoResult = 'undone' | 'wouldDeleteNote';
+
+interface OpenDraft {
+  readonly speciesId: SpeciesId;
+  readonly hasUnsavedText: () => boolean;
+}
 
 /** Each write is one transaction. When it fails, the promise rejects and nothing has changed. */
 export interface GardenStore extends Omit<StoreApi<GardenSnapshot>, 'setState'> {
@@ -45,6 +50,8 @@ export interface GardenStore extends Omit<StoreApi<GardenSnapshot>, 'setState'> 
   readonly readNote: (speciesId: SpeciesId) => Promise<string>;
   /** Rejects when `text` is over the length limit. */
   readonly saveNote: (speciesId: SpeciesId, text: string) => Promise<void>;
+  /** Makes `undoConfirmation` count the unsaved text of `draft` as a note. Returns the unregister function. */
+  readonly registerDraft: (draft: OpenDraft) => () => void;
   readonly importCards: (importedCards: readonly BackupCard[]) => Promise<ImportSummary>;
   /** Returns every card with its note, in garden order, after all pending writes. */
   readonly readAllCards: () => Promise<Card[]>;
@@ -61,6 +68,8 @@ export async function loadGardenStore(
   const cards = new Map(summaries.map((card) => [card.speciesId, card]));
   const confirmations = new Map<SpeciesId, Confirmation>();
   const arrivedSpeciesIds = new Set<SpeciesId>();
+  const openDrafts = new Set<OpenDraft>();
+  let noteRevision = 0;
   const { setState, ...readonlyStore } = createStore(buildSnapshot);
 
   function buildSnapshot(): GardenSnapshot {
@@ -68,6 +77,7 @@ export async function loadGardenStore(
       ...indexCards(cards.values(), catalogue),
       confirmations: new Map(confirmations),
       arrivedSpeciesIds: [...arrivedSpeciesIds],
+      noteRevision,
     };
   }
 
@@ -84,6 +94,12 @@ export async function loadGardenStore(
     const card = await connection.runQuery((database) => selectCard(database, speciesId));
     if (!card) throw new Error(`speciesId "${speciesId}" has no card`);
     return card;
+  }
+
+  function hasNoteText({ speciesId, note }: Card): boolean {
+    return (
+      note !== '' || [...openDrafts].some((draft) => draft.speciesId === speciesId && draft.hasUnsavedText())
+    );
   }
 
   async function confirmCandidate(session: IdentificationSession, speciesId: SpeciesId): Promise<void> {
@@ -117,7 +133,7 @@ export async function loadGardenStore(
 
     const confirmedCard = await readCard(speciesId);
     if (confirmation.previousState === null) {
-      if (confirmedCard.note !== '' && !deleteNote) return 'wouldDeleteNote';
+      if (hasNoteText(confirmedCard) && !deleteNote) return 'wouldDeleteNote';
       await deleteCard(speciesId);
       return 'undone';
     }
@@ -172,6 +188,16 @@ export async function loadGardenStore(
     await connection.runTransaction((database) =>
       updateNote(database, speciesId, note, formatTimestamp(new Date())),
     );
+
+    noteRevision += 1;
+    setState({ noteRevision });
+  }
+
+  function registerDraft(draft: OpenDraft): () => void {
+    openDrafts.add(draft);
+    return () => {
+      openDrafts.delete(draft);
+    };
   }
 
   async function importCards(importedCards: readonly BackupCard[]): Promise<ImportSummary> {
@@ -187,6 +213,7 @@ export async function loadGardenStore(
       const previousState = applyImport(confirmation.previousState, imported);
       confirmations.set(imported.speciesId, { ...confirmation, previousState });
     }
+    noteRevision += 1;
     publishCards(plan.changedCards);
     return plan.summary;
   }
@@ -203,6 +230,7 @@ export async function loadGardenStore(
   return {
     ...readonlyStore,
     acknowledgeArrivals,
+    registerDraft,
     confirmCandidate: (session, speciesId) => enqueueTask(() => confirmCandidate(session, speciesId)),
     undoConfirmation: (session, speciesId, options) =>
       enqueueTask(() => undoConfirmation(session.id, speciesId, options?.deleteNote ?? false)),

@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { countExcessCharacters, joinNotes, normalizeNote } from 'app/domain/note';
+import { countExcessCharacters, extractNewParagraphs, joinNotes, normalizeNote } from 'app/domain/note';
 import { createSerialQueue } from 'app/domain/serialQueue';
 import type { SpeciesId } from 'app/domain/species';
 import type { GardenStore } from 'app/storage/gardenStore';
 
 export const AUTOSAVE_DELAY_MS = 600;
 
-export interface NoteDraftState {
+interface NoteDraftState {
   /** The content of the input. */
   readonly text: string;
   /** The note in the database, or null until it has been read. */
@@ -16,11 +16,13 @@ export interface NoteDraftState {
   readonly failure: 'load' | 'save' | null;
 }
 
-export type NoteStatus = 'loading' | 'loadFailed' | 'saved' | 'pending' | 'tooLong' | 'saveFailed';
+type NoteStatus = 'loading' | 'loadFailed' | 'saved' | 'pending' | 'tooLong' | 'saveFailed';
 
 export interface NoteDraft extends Omit<StoreApi<NoteDraftState>, 'setState'> {
   /** Reads the stored note, which an import or another screen may have changed. Unsaved text is kept. */
   readonly loadNote: () => Promise<void>;
+  /** Calls `loadNote` after each write that may have changed the note. Returns the unsubscribe function. */
+  readonly watchStoredNote: () => () => void;
   /** Records the input's content, and saves it after a pause. */
   readonly editText: (text: string) => void;
   /** Saves at once. Resolves to whether the text is stored; never rejects. */
@@ -55,17 +57,27 @@ export function createNoteDraft(garden: GardenStore, speciesId: SpeciesId): Note
     const storedNote = await garden.readNote(speciesId);
     const state = getState();
     if (storedNote === state.savedNote) return;
-    const text = hasUnsavedText(state) ? joinNotes(normalizeNote(state.text), storedNote) : storedNote;
+    const text = hasUnsavedText(state)
+      ? joinNotes(normalizeNote(state.text), extractNewParagraphs(storedNote, state.savedNote ?? ''))
+      : storedNote;
     setState({ text, savedNote: storedNote, revision: state.revision + 1 });
   }
 
-  async function loadNote(): Promise<void> {
-    try {
-      await mergeStoredNote();
-      if (getState().failure === 'load') setState({ failure: null });
-    } catch {
-      setState({ failure: hasUnsavedText(getState()) ? 'save' : 'load' });
-    }
+  function loadNote(): Promise<void> {
+    return enqueueTask(async () => {
+      try {
+        await mergeStoredNote();
+        if (getState().failure === 'load') setState({ failure: null });
+      } catch {
+        setState({ failure: hasUnsavedText(getState()) ? 'save' : 'load' });
+      }
+    });
+  }
+
+  function watchStoredNote(): () => void {
+    return garden.subscribe((snapshot, previousSnapshot) => {
+      if (snapshot.noteRevision !== previousSnapshot.noteRevision) void loadNote();
+    });
   }
 
   async function writeText(): Promise<boolean> {
@@ -95,5 +107,5 @@ export function createNoteDraft(garden: GardenStore, speciesId: SpeciesId): Note
     autosaveTimeout = setTimeout(() => void saveText(), AUTOSAVE_DELAY_MS);
   }
 
-  return { ...readonlyStore, loadNote: () => enqueueTask(loadNote), editText, saveText };
+  return { ...readonlyStore, loadNote, watchStoredNote, editText, saveText };
 }

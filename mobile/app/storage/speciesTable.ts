@@ -4,6 +4,9 @@ import type { Species } from 'app/domain/species';
 import { splitIntoBatches } from 'app/storage/batches';
 import type { Connection } from 'app/storage/connection';
 
+/** The multiplier of the sdbm hash. */
+const HASH_MULTIPLIER = 65_599;
+
 function listCatalogueValues(species: Species): (string | null)[] {
   return [
     species.id,
@@ -22,7 +25,7 @@ function computeChecksum(allSpecies: readonly Species[]): number {
   for (const species of allSpecies) {
     const text = listCatalogueValues(species).join();
     for (let index = 0; index < text.length; index += 1) {
-      checksum = (checksum * 65_599 + text.charCodeAt(index)) | 0;
+      checksum = (checksum * HASH_MULTIPLIER + text.charCodeAt(index)) | 0;
     }
   }
   return checksum;

@@ -5,6 +5,7 @@ import { ImportSummaryView } from 'app/components/backup/ImportSummaryView';
 import { AppText } from 'app/components/common/AppText';
 import { Dialog } from 'app/components/common/Dialog';
 import { ListRow } from 'app/components/common/ListRow';
+import { useAction } from 'app/components/common/useAction';
 import { BackupRefusedError, MAX_BACKUP_SIZE_MB } from 'app/domain/backup';
 import type { ImportSummary } from 'app/domain/backupMerge';
 import { useServices } from 'app/services';
@@ -44,20 +45,20 @@ export function ImportRow(): ReactElement {
   const { t } = useTranslation();
   const { backupFiles } = useServices().adapters;
   const garden = useGarden();
-  const [phase, setPhase] = useState<'idle' | 'importing' | 'reporting'>('idle');
-  // Outlives the `reporting` phase, so that the dialog keeps its content while it fades out.
+  const { isPending, runAction } = useAction();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  // Kept after the dialog closes, so that its content stays while it fades out.
   const [result, setResult] = useState<ImportResult | null>(null);
 
   async function runImport(): Promise<void> {
-    setPhase('importing');
     try {
       const summary = await importBackup(garden, backupFiles.pickDocument);
-      if (summary) setResult({ status: 'imported', summary });
-      setPhase(summary ? 'reporting' : 'idle');
+      if (!summary) return;
+      setResult({ status: 'imported', summary });
     } catch (error) {
       setResult({ status: 'failed', error });
-      setPhase('reporting');
     }
+    setIsDialogVisible(true);
   }
 
   return (
@@ -67,13 +68,13 @@ export function ImportRow(): ReactElement {
         color="accent"
         label={t('backup.import.action')}
         description={t('backup.import.description')}
-        busy={phase === 'importing'}
-        onPress={() => void runImport()}
+        busy={isPending}
+        onPress={() => void runAction(runImport)}
       />
       <Dialog
-        visible={phase === 'reporting'}
+        visible={isDialogVisible}
         title={t(result?.status === 'failed' ? 'backup.import.failedTitle' : 'backup.import.doneTitle')}
-        onClose={() => setPhase('idle')}
+        onClose={() => setIsDialogVisible(false)}
       >
         {result?.status === 'imported' && <ImportSummaryView summary={result.summary} />}
         {result?.status === 'failed' && (

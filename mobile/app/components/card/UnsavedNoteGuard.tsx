@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Dialog } from 'app/components/common/Dialog';
+import { useAction } from 'app/components/common/useAction';
 import { useStackNavigation } from 'app/navigation/routes';
 import { hasUnsavedText, type NoteDraft } from 'app/storage/noteDraft';
 
@@ -12,20 +13,17 @@ export function UnsavedNoteGuard({ draft }: { readonly draft: NoteDraft }): Reac
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const confirmedAction = useRef<NavigationAction | null>(null);
-  const isSaving = useRef(false);
+  // The second press of a double tap would close another screen.
+  const { runAction } = useAction();
 
   async function saveAndLeave(action: NavigationAction): Promise<void> {
-    // The second press of a double tap would close another screen.
-    if (isSaving.current) return;
-    isSaving.current = true;
-    const isSaved = await draft.saveText();
-    isSaving.current = false;
-
-    if (isSaved) navigation.dispatch(action);
+    if (await draft.saveText()) navigation.dispatch(action);
     else setBlockedAction(action);
   }
 
-  usePreventRemove(useStore(draft, hasUnsavedText), ({ data }) => void saveAndLeave(data.action));
+  usePreventRemove(useStore(draft, hasUnsavedText), ({ data }) => {
+    void runAction(() => saveAndLeave(data.action));
+  });
 
   function confirmDiscard(): void {
     confirmedAction.current = blockedAction;

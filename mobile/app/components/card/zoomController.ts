@@ -3,11 +3,10 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
   constrainTransform,
   IDENTITY_TRANSFORM,
-  type Offset,
   scaleTransform,
-  type Size,
   type ZoomTransform,
 } from 'app/components/card/zoomTransform';
+import type { Point, Size } from 'app/components/drawing/plane';
 
 const DOUBLE_TAP_FACTOR = 2.5;
 const ANIMATION_DURATION_MS = 180;
@@ -44,7 +43,7 @@ export function createZoomController({ image, viewport, isMotionReduced }: ZoomO
     Animated.timing(offset, { ...timing, toValue: { x: transform.x, y: transform.y } }).start();
   }
 
-  function getCenterOffset(x: number, y: number): Offset {
+  function getCenterOffset(x: number, y: number): Point {
     return { x: x - viewport.width / 2, y: y - viewport.height / 2 };
   }
 

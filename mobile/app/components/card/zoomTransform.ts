@@ -1,29 +1,16 @@
-export const MAX_ZOOM_SCALE = 4;
+import { clampValue, type Point, type Size } from 'app/components/drawing/plane';
 
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
+const MAX_ZOOM_SCALE = 4;
 
-/** An offset from the centre of the viewport, in points. */
-export interface Offset {
-  readonly x: number;
-  readonly y: number;
-}
-
-/** The scale of the image, where 1 fits the viewport, and the offset of its centre. */
-export interface ZoomTransform extends Offset {
+/** The scale of the image, where 1 fits the viewport, and the offset of its centre from the viewport's. */
+export interface ZoomTransform extends Point {
   readonly scale: number;
 }
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Multiplies the scale by `factor`, within its limits, while the image point under `focus` stays there. */
-export function scaleTransform(transform: ZoomTransform, factor: number, focus: Offset): ZoomTransform {
+export function scaleTransform(transform: ZoomTransform, factor: number, focus: Point): ZoomTransform {
   const scale = clampValue(transform.scale * factor, 1, MAX_ZOOM_SCALE);
   const appliedFactor = scale / transform.scale;
   return {

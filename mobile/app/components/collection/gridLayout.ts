@@ -5,21 +5,24 @@ import { MAX_CONTENT_WIDTH, SPACING } from 'app/theme/metrics';
 export const GRID_GAP = SPACING.md;
 
 const MIN_TILE_SIZE = 88;
+const MIN_COLUMN_COUNT = 2;
+const PHONE_COLUMN_COUNT = 3;
+const TABLET_COLUMN_COUNT = 5;
 
 export type GridItem = { readonly key: string } & (
   | { readonly kind: 'header'; readonly section: CollectionSection }
   | { readonly kind: 'row'; readonly entries: readonly CollectionEntry[]; readonly isFirstRow: boolean }
 );
 
-/** Three columns on a phone and five on a tablet; fewer under large text, so that names keep their room. */
+/** A large `fontScale` reduces the column count, so that names still fit their tiles. */
 export function computeGridMetrics(
   windowWidth: number,
   fontScale: number,
 ): { columnCount: number; tileSize: number } {
-  const maxColumnCount = windowWidth < MAX_CONTENT_WIDTH ? 3 : 5;
+  const maxColumnCount = windowWidth < MAX_CONTENT_WIDTH ? PHONE_COLUMN_COUNT : TABLET_COLUMN_COUNT;
   const width = Math.min(windowWidth, MAX_CONTENT_WIDTH) - GRID_GAP;
   const fittingColumnCount = Math.floor(width / (MIN_TILE_SIZE * fontScale + GRID_GAP));
-  const columnCount = Math.min(maxColumnCount, Math.max(2, fittingColumnCount));
+  const columnCount = Math.min(maxColumnCount, Math.max(MIN_COLUMN_COUNT, fittingColumnCount));
   return { columnCount, tileSize: width / columnCount - GRID_GAP };
 }
 

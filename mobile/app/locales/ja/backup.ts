@@ -10,11 +10,12 @@ export const backup: Translation<typeof zh> = {
     lastExported: '前回：{{date}}',
     neverExported: 'まだ書き出していません',
     emptyGarden: '庭にまだカードがありません',
-    failed: '書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
+    failed: '書き出せませんでした。端末の空き容量を確かめて、もう一度お試しください。',
     confirmTitle: 'ファイルを保存できましたか？',
     confirmMessage:
       'カード{{total}}枚とそのメモが入っています。クラウドや別の端末にも保管しておくと安心です。',
     confirm: '保存した',
+    deny: '保存していない',
     dateNotRecorded: '書き出した日を記録できませんでした。ファイルには影響ありません。',
   },
   import: {
@@ -31,7 +32,7 @@ export const backup: Translation<typeof zh> = {
     moreSpecies: '…ほか{{total}}種',
     failedTitle: '読み込めませんでした',
     nothingChanged: '庭は何も変更されていません。',
-    writeFailed: '記録を保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+    writeFailed: '記録を保存できませんでした。端末の空き容量を確かめて、もう一度お試しください。',
   },
   refusal: {
     tooLarge: 'ファイルが{{limit}} MBを超えています。このアプリで書き出したバックアップか確認してください。',
@@ -40,7 +41,8 @@ export const backup: Translation<typeof zh> = {
     notUtf8:
       'UTF-8のテキストとして読めません。書き出した元のファイルを選ぶか、編集した場合はUTF-8で保存し直してください。',
     malformedJson: 'ファイルが途中で切れているか、壊れています。ダウンロードか書き出しをやり直してください。',
-    notBackup: 'このアプリのバックアップではありません。バックアップの名前は songbough-backup で始まります。',
+    notBackup:
+      'このアプリのバックアップではありません。バックアップのファイル名は songbough-backup で始まります。',
     newerVersion:
       '新しいバージョンで作られたバックアップです（形式{{formatVersion}}）。先にアプリを更新してください。',
     invalidHeader: 'ファイルの {{field}} がないか、正しくありません。',

@@ -11,6 +11,7 @@ export const backup = {
     confirmTitle: '备份文件保存好了吗？',
     confirmMessage: '文件里有 {{total}} 张鸟卡和它们的笔记。最好在网盘或另一台设备上也存一份。',
     confirm: '保存好了',
+    deny: '还没有',
     dateNotRecorded: '没能记下导出日期，备份文件不受影响。',
   },
   import: {
@@ -30,7 +31,7 @@ export const backup = {
   },
   refusal: {
     tooLarge: '文件超过 {{limit}} MB。请确认选的是鸣枝导出的备份。',
-    unreadable: '读不到这个文件。如果它在网盘里，请先下载到本机。',
+    unreadable: '无法读取这个文件。如果它在网盘里，请先下载到本机。',
     empty: '这个文件是空的。请重新下载或重新导出。',
     notUtf8: '这个文件不是完整的 UTF-8 文本。请选择鸣枝导出的原文件；如果编辑过，请以 UTF-8 编码另存。',
     malformedJson: '文件不完整或已损坏。请重新下载或重新导出。',

@@ -121,6 +121,22 @@ describe('undoConfirmation', () => {
     expect(await readCard(garden, BULBUL)).toMatchObject({ unlocked: true, note: '池塘边' });
   });
 
+  test.each([
+    ['the card', BULBUL, 'wouldDeleteNote'],
+    ['another card', KINGFISHER, 'undone'],
+  ])('counts unsaved text as a note only for its own card: %s', async (_name, species, expected) => {
+    const garden = await openConfirmedGarden();
+    garden.registerDraft({ speciesId: species.id, hasUnsavedText: () => true });
+    expect(await garden.undoConfirmation(session, BULBUL.id)).toBe(expected);
+  });
+
+  test('ignores the text of a draft that has been unregistered', async () => {
+    const garden = await openConfirmedGarden();
+    const unregisterDraft = garden.registerDraft({ speciesId: BULBUL.id, hasUnsavedText: () => true });
+    unregisterDraft();
+    expect(await garden.undoConfirmation(session, BULBUL.id)).toBe('undone');
+  });
+
   test('deletes a card with a note when deleteNote is set', async () => {
     const garden = await openConfirmedGarden();
     await garden.saveNote(BULBUL.id, '池塘边');

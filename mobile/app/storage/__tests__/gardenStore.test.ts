@@ -94,9 +94,9 @@ describe('snapshot', () => {
     { speciesId: 'avis-ignota' },
   ];
 
-  test('counts cards, illustrated cards and pages', async () => {
+  test('counts cards and pages', async () => {
     const garden = await openGarden(seeds);
-    expect(garden.getState().summary).toEqual({ cardCount: 2, illustratedCount: 1, pageCount: 3 });
+    expect(garden.getState().summary).toEqual({ cardCount: 2, pageCount: 3 });
   });
 
   test('lists no restored card as unlocked', async () => {

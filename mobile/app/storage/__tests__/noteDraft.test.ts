@@ -72,3 +72,31 @@ test('a draft that could not be loaded never overwrites the note', async () => {
   await draft.saveText();
   expect(await garden.readNote(BULBUL.id)).toBe('甲');
 });
+
+test('a merge does not restore a paragraph that the unsaved text has rewritten', async () => {
+  const { garden, draft } = await openDraft('甲');
+  draft.editText('甲乙');
+  await garden.importCards([createCard({ speciesId: BULBUL.id, note: '丙' })]);
+  await draft.saveText();
+  expect(await garden.readNote(BULBUL.id)).toBe('甲乙\n\n丙');
+});
+
+describe('a draft that watches the stored note', () => {
+  test('shows text that another draft was still saving when it loaded', async () => {
+    const { garden, draft: otherDraft } = await openDraft('甲');
+    const draft = createNoteDraft(garden, BULBUL.id);
+    draft.watchStoredNote();
+    otherDraft.editText('甲乙');
+    await Promise.all([otherDraft.saveText(), draft.loadNote()]);
+    await jest.runAllTimersAsync();
+    expect(draft.getState().text).toBe('甲乙');
+  });
+
+  test('shows text that an import adds', async () => {
+    const { garden, draft } = await openDraft('甲');
+    draft.watchStoredNote();
+    await garden.importCards([createCard({ speciesId: BULBUL.id, note: '丙' })]);
+    await jest.runAllTimersAsync();
+    expect(draft.getState().text).toBe('甲\n\n丙');
+  });
+});

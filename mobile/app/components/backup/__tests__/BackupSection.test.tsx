@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createFaultyDatabase } from 'app/__tests__/support/faultyDatabase';
 import { BULBUL, KINGFISHER, WHITE_EYE } from 'app/__tests__/support/fixtureAssets';
+import { pressButton, pressButtonTwice } from 'app/__tests__/support/pressButton';
 import { renderApp } from 'app/__tests__/support/renderApp';
 import { createCard, openSeededDatabase } from 'app/__tests__/support/seedDatabase';
 import { RESOURCES } from 'app/locales/resources';
@@ -22,11 +24,6 @@ async function renderSettings() {
   return { database, backupFiles: adapters.backupFiles };
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 function createPickedFile(text: string) {
   return { status: 'picked', name: 'backup.json', bytes: new Uint8Array(Buffer.from(text)) } as const;
 }
@@ -41,6 +38,12 @@ describe('export', () => {
     });
   });
 
+  test('opens one share sheet on a double tap', async () => {
+    const { backupFiles } = await renderSettings();
+    await pressButtonTwice(EXPORT_BUTTON);
+    expect(backupFiles.shareBackup).toHaveBeenCalledTimes(1);
+  });
+
   test('shows the date once the user has stored the file', async () => {
     await renderSettings();
     await pressButton(EXPORT_BUTTON);
@@ -51,8 +54,26 @@ describe('export', () => {
   test('records no date when the user has not stored the file', async () => {
     await renderSettings();
     await pressButton(EXPORT_BUTTON);
-    await pressButton(zh.common.cancel);
+    await pressButton(zh.backup.export.deny);
     expect(await screen.findByText(zh.backup.export.neverExported)).toBeOnTheScreen();
+  });
+
+  test('asks outside a modal, which iOS cannot present over a share sheet', async () => {
+    await renderSettings();
+    await pressButton(EXPORT_BUTTON);
+    const { confirmTitle } = zh.backup.export;
+    expect(await screen.findByText(confirmTitle)).toBeVisible();
+    expect(
+      screen.UNSAFE_queryAllByType(Modal).flatMap((modal) => within(modal).queryAllByText(confirmTitle)),
+    ).toHaveLength(0);
+  });
+
+  test('reports a date that cannot be recorded', async () => {
+    const { database } = await renderSettings();
+    await pressButton(EXPORT_BUTTON);
+    database.failWrites();
+    await pressButton(zh.backup.export.confirm);
+    expect(await screen.findByRole('alert')).toHaveTextContent(zh.backup.export.dateNotRecorded);
   });
 
   test('reports a file that cannot be written', async () => {
@@ -77,6 +98,12 @@ describe('import', () => {
     expect(screen.getByLabelText('合并 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('跳过 1')).toBeOnTheScreen();
     expect(screen.getByText('nipponia-nippon')).toBeOnTheScreen();
+  });
+
+  test('opens one picker on a double tap', async () => {
+    const { backupFiles } = await renderSettings();
+    await pressButtonTwice(IMPORT_BUTTON);
+    expect(backupFiles.pickDocument).toHaveBeenCalledTimes(1);
   });
 
   test('shows nothing when the picker is cancelled', async () => {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFaultyDatabase } from 'app/__tests__/support/faultyDatabase';
 import { ALPINE_LEAF_WARBLER, BULBUL, WHITE_EYE } from 'app/__tests__/support/fixtureAssets';
+import { pressButton } from 'app/__tests__/support/pressButton';
 import { renderApp, type RenderOptions } from 'app/__tests__/support/renderApp';
 import { openSeededDatabase } from 'app/__tests__/support/seedDatabase';
 import type { Species } from 'app/domain/species';
@@ -16,11 +17,6 @@ function renderSpecies(species: Species, options: RenderOptions = {}) {
     cards: [{ speciesId: species.id }],
     ...options,
   });
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('an unlocked card', () => {

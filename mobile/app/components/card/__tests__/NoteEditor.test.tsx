@@ -3,6 +3,7 @@ import { AppState, DeviceEventEmitter, Dimensions, Platform, ScrollView } from '
 import type { ReactTestInstance } from 'react-test-renderer';
 import { createFaultyDatabase } from 'app/__tests__/support/faultyDatabase';
 import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
+import { pressButton } from 'app/__tests__/support/pressButton';
 import { renderApp } from 'app/__tests__/support/renderApp';
 import { openSeededDatabase } from 'app/__tests__/support/seedDatabase';
 import { RESOURCES } from 'app/locales/resources';
@@ -23,12 +24,6 @@ async function renderEditor(note = '') {
   const input = await screen.findByPlaceholderText(zh.card.note.placeholder);
   const readNote = async () => (await selectCard(database, BULBUL.id))?.note;
   return { database, input, readNote };
-}
-
-/** Waits for promises but not for timers, so a note that is stored afterwards was not saved by the pause. */
-async function pressButton(name: string) {
-  const control = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(control));
 }
 
 function pressTab(label: RegExp) {
@@ -181,6 +176,26 @@ describe('NoteEditor', () => {
       await pressTab(/^鸟园/);
       expect(await screen.findByText(zh.card.note.loadFailed)).toBeOnTheScreen();
     });
+  });
+
+  test('makes an undo in another tab ask before it deletes text that could not be saved', async () => {
+    const { adapters } = await renderApp({
+      tab: 'Garden',
+      routes: [{ name: 'CardDetail', params: { speciesId: BULBUL.id } }],
+    });
+    await pressTab(/^聆听$/);
+    await pressButton(zh.listen.start);
+    await screen.findByLabelText(zh.listen.stop);
+    await act(async () => adapters.audio.emitBirdsong(12));
+    await pressButton('确认白头鹎');
+    await pressButton(zh.common.back);
+    await pressTab(/^鸟园/);
+    await typeText(await screen.findByPlaceholderText(zh.card.note.placeholder), '鸟'.repeat(2001));
+
+    await pressTab(/^聆听$/);
+    await pressButton('撤销确认白头鹎');
+
+    expect(await screen.findByText(zh.candidates.undoDialog.title)).toBeOnTheScreen();
   });
 
   test('scrolls to the editor when the keyboard opens', async () => {
