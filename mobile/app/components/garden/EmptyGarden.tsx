@@ -12,6 +12,9 @@ import { Painting } from 'app/components/garden/scene/Painting';
 import { useStackNavigation } from 'app/navigation/routes';
 import { SPACING } from 'app/theme/metrics';
 
+/** Above this scene scale, which a tablet has, the prompt uses a larger title. */
+const LARGE_TITLE_SCALE = 1.3;
+
 /** The bare tree of a garden without cards, with the invitation to listen under its one bough. */
 export function EmptyGarden({ size }: { readonly size: Size }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +43,13 @@ export function EmptyGarden({ size }: { readonly size: Size }): ReactElement {
           },
         ]}
       >
-        <AppText centered role="heading" font="serif" size={scale > 1.3 ? 'title1' : 'title2'} color="ink">
+        <AppText
+          centered
+          role="heading"
+          font="serif"
+          size={scale > LARGE_TITLE_SCALE ? 'title1' : 'title2'}
+          color="ink"
+        >
           {t('garden.empty.title')}
         </AppText>
         <Button

@@ -32,7 +32,7 @@ export function GardenScreen(props: ScreenProps<'Garden'>): ReactElement {
   const summary = useGardenSummary();
   const [requestedPageIndex, showPage] = useState(0);
   const arrivals = useArrivals(showPage);
-  const { movingSpecies, hasFailed, startMove, endMove, moveTo } = useCardMove(props, showPage);
+  const { movingSpecies, hasFailed, startMove, endMove, moveCard } = useCardMove(props, showPage);
 
   const moveInstruction =
     movingSpecies && t('garden.move.instruction', { name: getCommonName(movingSpecies, language) });
@@ -54,7 +54,7 @@ export function GardenScreen(props: ScreenProps<'Garden'>): ReactElement {
 
   function renderPage(gardenPage: number, size: Size): ReactElement {
     if (isEmpty) return <EmptyGarden size={size} />;
-    const selectSlot = (slot: number): void => void moveTo({ gardenPage, slot });
+    const selectSlot = (slot: number): void => void moveCard({ gardenPage, slot });
     return (
       <GardenPage
         pageIndex={gardenPage}

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { useToast } from 'app/components/common/Toast';
+import { useAction } from 'app/components/common/useAction';
 import type { GardenPosition } from 'app/domain/card';
 import { getCommonName, type Species } from 'app/domain/species';
 import { useLanguage } from 'app/locales/useLanguage';
@@ -16,7 +17,7 @@ interface CardMove {
   readonly hasFailed: boolean;
   readonly startMove: (species: Species) => void;
   readonly endMove: () => void;
-  readonly moveTo: (position: GardenPosition) => Promise<void>;
+  readonly moveCard: (position: GardenPosition) => Promise<void>;
 }
 
 /** While a card of `sourcePage` is being moved, starts on that page and lets the back button cancel. */
@@ -50,7 +51,7 @@ export function useCardMove(
   const garden = useGarden();
   const cards = useCardsBySpeciesId();
   const [hasFailed, setHasFailed] = useState(false);
-  const isSaving = useRef(false);
+  const { runAction } = useAction();
 
   const movingSpeciesId = route.params?.movingSpeciesId;
   const card = movingSpeciesId === undefined ? undefined : cards.get(movingSpeciesId);
@@ -64,14 +65,13 @@ export function useCardMove(
 
   useMoveMode(card?.gardenPage, showPage, endMove);
 
-  async function moveTo(position: GardenPosition): Promise<void> {
-    if (!card || isSaving.current) return;
+  async function moveCard(position: GardenPosition): Promise<void> {
+    if (!card) return;
     if (position.gardenPage === card.gardenPage && position.slot === card.slot) {
       endMove();
       return;
     }
 
-    isSaving.current = true;
     try {
       await garden.moveCard(card.speciesId, position);
       endMove();
@@ -80,8 +80,6 @@ export function useCardMove(
       );
     } catch {
       setHasFailed(true);
-    } finally {
-      isSaving.current = false;
     }
   }
 
@@ -90,6 +88,6 @@ export function useCardMove(
     hasFailed,
     startMove: (species) => navigation.setParams({ movingSpeciesId: species.id }),
     endMove,
-    moveTo,
+    moveCard: (position) => runAction(() => moveCard(position)),
   };
 }

@@ -20,7 +20,7 @@ interface GardenPictureProps extends PictureProps {
   readonly gardenPage: number;
 }
 
-/** Uses the cut-outs of the birds alone, never enlarged: a `detail` image has scenery, and cannot perch. */
+/** Draws each `thumbnail`, never enlarged, because a `detail` image has scenery and no anchor for a bough. */
 export const GardenPicture = memo(function GardenPicture({
   birds,
   gardenPage,

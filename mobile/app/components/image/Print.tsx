@@ -12,8 +12,8 @@ import {
   PRINT_SIZES,
   type PrintFormat,
 } from 'app/components/image/printLayout';
-import { InkText } from 'app/components/species/InkText';
 import { measureLine } from 'app/components/species/nameLines';
+import { PositionedText } from 'app/components/species/PositionedText';
 import { useLanguage } from 'app/locales/useLanguage';
 import { getFontFamily } from 'app/theme/typography';
 
@@ -21,10 +21,14 @@ const MAT_COLOR = '#fcf9f1';
 
 /** Lengths in print units. */
 const RULE_GAP = 4;
+const RULE_WIDTH = 0.67;
+const LEGEND_HEIGHT = 88;
 const QR_SIZE = 54;
 const SEAL_SIZE = 26;
 const MAX_TITLE_WIDTH = 296;
 const CREDIT_FONT_SIZE = 7;
+
+const CREDIT_LINE_HEIGHT_EM = 1.31;
 
 /** The longest credit that two lines hold at `CREDIT_FONT_SIZE`. A longer one is set smaller. */
 const MAX_CREDIT_LENGTH = 250;
@@ -32,6 +36,14 @@ const MAX_CREDIT_LENGTH = 250;
 export interface PrintTexts {
   readonly title: string;
   readonly subtitle: string;
+}
+
+interface LineStyle {
+  readonly centerX: number;
+  /** Distance below the centre of the legend. */
+  readonly offsetY: number;
+  readonly maxFontSize: number;
+  readonly color?: string;
 }
 
 interface PrintProps extends PrintTexts {
@@ -66,19 +78,16 @@ export function Print({
   );
   const creditRect = { ...rule, y: rule.y + rule.height + 2, height: 3 * CREDIT_FONT_SIZE };
   const creditFontSize = CREDIT_FONT_SIZE * Math.min(1, MAX_CREDIT_LENGTH / (credit?.length ?? 1));
-  const legendY = height - 44;
+  const legendY = height - LEGEND_HEIGHT / 2;
   const cornerX = PRINT_MARGIN - RULE_GAP + QR_SIZE / 2;
 
   function renderLine(
     text: string,
-    centerX: number,
-    offsetY: number,
-    maxFontSize: number,
-    color: string,
+    { centerX, offsetY, maxFontSize, color = PRINT_PALETTE.secondaryInk }: LineStyle,
   ): ReactElement {
     const fontSize = Math.min(maxFontSize, MAX_TITLE_WIDTH / measureLine(text));
     return (
-      <InkText
+      <PositionedText
         text={text}
         language={language}
         centerX={centerX * scale}
@@ -96,7 +105,7 @@ export function Print({
       collapsable={false}
       style={{ width: width * scale, height: height * scale, backgroundColor: MAT_COLOR }}
     >
-      <View style={[getFrameStyle(rule, scale), styles.rule, { borderWidth: 0.67 * scale }]} />
+      <View style={[getFrameStyle(rule, scale), styles.rule, { borderWidth: RULE_WIDTH * scale }]} />
       <View style={[getFrameStyle(picture, scale), styles.picture]}>{children}</View>
       {credit !== null && (
         <Text
@@ -107,7 +116,7 @@ export function Print({
             {
               fontFamily: getFontFamily('scientific', language),
               fontSize: creditFontSize * scale,
-              lineHeight: 1.31 * creditFontSize * scale,
+              lineHeight: CREDIT_LINE_HEIGHT_EM * creditFontSize * scale,
             },
           ]}
         >
@@ -123,9 +132,14 @@ export function Print({
       >
         <Seal size={SEAL_SIZE * scale} palette={PRINT_PALETTE} />
       </View>
-      {renderLine(t('common.appName'), cornerX, 16, 8.5, PRINT_PALETTE.secondaryInk)}
-      {renderLine(title, width / 2, subtitle === '' ? 0 : -12, 25, PRINT_PALETTE.ink)}
-      {renderLine(subtitle, width / 2, 16, 12, PRINT_PALETTE.secondaryInk)}
+      {renderLine(t('common.appName'), { centerX: cornerX, offsetY: 16, maxFontSize: 8.5 })}
+      {renderLine(title, {
+        centerX: width / 2,
+        offsetY: subtitle === '' ? 0 : -12,
+        maxFontSize: 25,
+        color: PRINT_PALETTE.ink,
+      })}
+      {renderLine(subtitle, { centerX: width / 2, offsetY: 16, maxFontSize: 12 })}
       {qrUrl !== null && (
         <View
           style={getFrameStyle(

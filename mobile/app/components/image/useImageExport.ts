@@ -1,8 +1,9 @@
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImageRequest } from 'app/adapters/imageExporter';
 import type { ShareAnchor } from 'app/adapters/shareSheet';
 import { useToast } from 'app/components/common/Toast';
+import { useAction } from 'app/components/common/useAction';
 import { useServices } from 'app/services';
 
 type ExportStatus = 'idle' | 'saving' | 'sharing' | 'denied' | 'failed';
@@ -21,27 +22,21 @@ export function useImageExport(
   const showToast = useToast();
   const { imageExporter } = useServices().adapters;
   const [status, setStatus] = useState<ExportStatus>('idle');
-  // A second tap can arrive before the render that disables the buttons.
-  const isExporting = useRef(false);
+  const { error, runAction } = useAction();
 
-  async function runExport(
+  function runExport(
     pendingStatus: ExportStatus,
     exportImage: (request: ImageRequest) => Promise<ExportStatus>,
   ): Promise<void> {
-    if (isExporting.current || !viewRef.current) return;
-    isExporting.current = true;
-    setStatus(pendingStatus);
-    try {
+    return runAction(async () => {
+      if (!viewRef.current) return;
+      setStatus(pendingStatus);
       setStatus(await exportImage({ view: viewRef.current, fileName }));
-    } catch {
-      setStatus('failed');
-    } finally {
-      isExporting.current = false;
-    }
+    });
   }
 
   return {
-    status,
+    status: error === null ? status : 'failed',
     saveImage: () =>
       runExport('saving', async (request) => {
         if ((await imageExporter.saveToPhotos(request)) === 'denied') return 'denied';

@@ -7,6 +7,8 @@ import { useLanguage } from 'app/locales/useLanguage';
 import { TEXT_SIZES } from 'app/theme/typography';
 import { usePalette } from 'app/theme/useTheme';
 
+const MIN_LABEL_HEIGHT_EM = 6;
+
 interface PaperLabelProps {
   readonly species: Species;
   readonly maxWidth: number;
@@ -21,7 +23,7 @@ export function PaperLabel({ species, maxWidth, maxHeight, restored }: PaperLabe
   const layout = layoutLabel(name, {
     maxWidth,
     maxHeight,
-    maxFontSize: maxHeight / 6,
+    maxFontSize: maxHeight / MIN_LABEL_HEIGHT_EM,
     minFontSize: TEXT_SIZES.caption2.fontSize,
   });
 

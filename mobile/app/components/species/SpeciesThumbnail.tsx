@@ -12,6 +12,7 @@ import { TEXT_SIZES } from 'app/theme/typography';
 import { createThemedStyles, usePalette } from 'app/theme/useTheme';
 
 const IMAGE_FRACTION = 0.88;
+const MIN_BADGE_SIZE_EM = 4.4;
 
 interface SpeciesThumbnailProps {
   readonly species: Species;
@@ -25,7 +26,7 @@ function TextBadge({ species, size, variant }: SpeciesThumbnailProps): ReactElem
   const layout = layoutLabel(getCommonName(species, useLanguage()), {
     maxWidth: size,
     maxHeight: size,
-    maxFontSize: size / 4.4,
+    maxFontSize: size / MIN_BADGE_SIZE_EM,
     minFontSize: TEXT_SIZES.caption2.fontSize,
   });
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { InkText } from 'app/components/species/InkText';
+import { PositionedText } from 'app/components/species/PositionedText';
 import { layoutVerticalGlyphs } from 'app/components/species/verticalGlyphs';
 import { useLanguage } from 'app/locales/useLanguage';
 
@@ -17,7 +17,7 @@ export function VerticalText({ columns, centerX, top, fontSize, color }: Vertica
   return (
     <>
       {layoutVerticalGlyphs(columns).map((glyph, index) => (
-        <InkText
+        <PositionedText
           key={index}
           text={glyph.text}
           language={language}

@@ -10,7 +10,10 @@ export const LABEL_MARGIN_EM = { top: 1.15, bottom: 0.5, side: 0.4 } as const;
 const VERTICAL_MARGINS_EM = LABEL_MARGIN_EM.top + LABEL_MARGIN_EM.bottom;
 const MIN_ASPECT_RATIO = 2.6;
 
-/** A second column must enlarge the text by this factor to be worth the interruption. */
+/** A name up to this length is never split into two columns. */
+const SHORT_NAME_LENGTH_EM = 4;
+
+/** A name that fits one column is split only when that multiplies its font size by more than this. */
 const SECOND_COLUMN_MIN_GAIN = 1.45;
 
 export interface LabelLayout {
@@ -43,7 +46,7 @@ function getHeightEm(columns: readonly string[]): number {
 }
 
 function canSplit(name: string): boolean {
-  return measureLine(name) > 4;
+  return measureLine(name) > SHORT_NAME_LENGTH_EM;
 }
 
 /** Returns the smallest `maxHeight` with which `layoutLabel` can set `name` at `fontSize`. */
@@ -64,9 +67,9 @@ export function layoutLabel(name: string, limits: LabelLimits): LabelLayout {
     return { columns, fontSize, width: getWidthEm(columns) * fontSize, height };
   };
 
-  const whole = fitColumns([name]);
-  if (!canSplit(name)) return whole;
-  const split = fitColumns(splitIntoTwoColumns(name));
-  const minGain = whole.fontSize < limits.minFontSize ? 1 : SECOND_COLUMN_MIN_GAIN;
-  return split.fontSize > whole.fontSize * minGain ? split : whole;
+  const oneColumn = fitColumns([name]);
+  if (!canSplit(name)) return oneColumn;
+  const twoColumns = fitColumns(splitIntoTwoColumns(name));
+  const minGain = oneColumn.fontSize < limits.minFontSize ? 1 : SECOND_COLUMN_MIN_GAIN;
+  return twoColumns.fontSize > oneColumn.fontSize * minGain ? twoColumns : oneColumn;
 }

@@ -21,6 +21,9 @@ const NAME_COMPONENT_PATTERN = new RegExp(
   'g',
 );
 
+/** Added to the cost of a line break, which is its distance in characters from an even split. */
+const BREAK_PENALTIES = { forbiddenCharacter: 100, singleCharacterLine: 10, insideComponent: 2.1 };
+
 export function isLatinText(text: string): boolean {
   return /^[ -~]+$/.test(text);
 }
@@ -60,9 +63,9 @@ function breakCjkName(name: string, maxCharacterCount: number): string[] {
     const leavesOneCharacter = index === 1 || index === name.length - 1;
     return (
       imbalance +
-      (isForbidden ? 100 : 0) +
-      (leavesOneCharacter ? 10 : 0) +
-      (boundaries.includes(index) ? 0 : 2.1)
+      (isForbidden ? BREAK_PENALTIES.forbiddenCharacter : 0) +
+      (leavesOneCharacter ? BREAK_PENALTIES.singleCharacterLine : 0) +
+      (boundaries.includes(index) ? 0 : BREAK_PENALTIES.insideComponent)
     );
   };
 

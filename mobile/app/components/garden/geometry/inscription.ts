@@ -16,10 +16,10 @@ export function findInscriptionRect(layout: SceneLayout, characterCount: number)
   const height = (characterCount * CHARACTER_PITCH_EM + SEAL_GAP_EM) * fontSize + width;
   const margin = 10 * unit;
 
-  const xs = [layout.width - margin - width, margin];
-  if (seed % 2 === 1) xs.reverse();
+  const leftEdges = [layout.width - margin - width, margin];
+  if (seed % 2 === 1) leftEdges.reverse();
   const corners = [margin, layout.height - margin - height].flatMap((y) =>
-    xs.map((x) => ({ x, y, width, height })),
+    leftEdges.map((x) => ({ x, y, width, height })),
   );
 
   const figureRects = placements.flatMap(getOccupiedRects);

@@ -83,9 +83,9 @@ interface PlacementContext {
   readonly unit: number;
   readonly pixelsPerUnit: number;
   /** Returns the lowest y that the rows above occupy within `span`. */
-  readonly getCeiling: (span: Span) => number;
+  readonly getMinY: (span: Span) => number;
   /** The y down to which the space under the bough is vacant. Null when another row follows. */
-  readonly floor: number | null;
+  readonly maxY: number | null;
 }
 
 export function getOccupiedRects(placement: Placement): Rect[] {
@@ -152,7 +152,7 @@ function placeBird(
   { pixelWidth, aspectRatio, anchor }: NonNullable<Figure['picture']>,
   context: PlacementContext,
 ): BirdPlacement {
-  const { perch, figureSize, pixelsPerUnit, getCeiling } = context;
+  const { perch, figureSize, pixelsPerUnit, getMinY } = context;
   const maxHeight =
     figureSize * clampValue(MAX_DEPTH_BELOW_FEET / (1 - anchor.y), LONG_TAILED_BIRD_HEIGHT, MAX_BIRD_HEIGHT);
   const preferredWidth = Math.min(
@@ -167,9 +167,9 @@ function placeBird(
   const feet = { x: support.x, y: support.y - support.radius / 3 };
 
   // Scaling about the feet keeps the bird on the bough and within its preferred frame.
-  const headroom = feet.y - getCeiling(span) - GAP;
-  const preferredHeadroom = (anchor.y * preferredWidth) / aspectRatio;
-  const width = preferredWidth * clampValue(headroom / preferredHeadroom, MIN_BIRD_SCALE, 1);
+  const availableHeight = feet.y - getMinY(span) - GAP;
+  const preferredHeightAboveFeet = (anchor.y * preferredWidth) / aspectRatio;
+  const width = preferredWidth * clampValue(availableHeight / preferredHeightAboveFeet, MIN_BIRD_SCALE, 1);
   const height = width / aspectRatio;
   const frame = { x: feet.x - anchor.x * width, y: feet.y - anchor.y * height, width, height };
 
@@ -178,7 +178,7 @@ function placeBird(
     slot,
     frame,
     caption: placeCaption(name, frame, context),
-    missingHeight: MIN_BIRD_SCALE * preferredHeadroom - headroom,
+    missingHeight: MIN_BIRD_SCALE * preferredHeightAboveFeet - availableHeight,
   };
 }
 
@@ -201,7 +201,7 @@ function createLabelTwig(knot: Point, labelWidth: number, { perch, unit }: Place
 }
 
 function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPlacement {
-  const { perch, figureSize, unit, floor, getCeiling } = context;
+  const { perch, figureSize, unit, maxY, getMinY } = context;
   const maxWidth = Math.min(perch.right - perch.left - GAP, MAX_LABEL_WIDTH * unit);
   const span = positionSpan(maxWidth, context);
   const support = findLimbPoint(perch.bough, 'x', (span.left + span.right) / 2);
@@ -215,7 +215,7 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
       maxFontSize: Math.max(MIN_FONT_SIZE, MAX_LABEL_FONT_SIZE * figureSize),
       minFontSize: MIN_FONT_SIZE,
     });
-  const hangLabel = (
+  const positionLabel = (
     label: LabelLayout,
     y: number,
   ): Omit<LabelPlacement, 'knot' | 'twigs' | 'missingHeight'> => {
@@ -224,9 +224,9 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
   };
 
   const topUnderBough = getLowerEdge(perch.bough, span) + threadLength;
-  if (floor !== null && floor - topUnderBough >= Math.max(minHeight, 0.8 * figureSize)) {
+  if (maxY !== null && maxY - topUnderBough >= Math.max(minHeight, 0.8 * figureSize)) {
     return {
-      ...hangLabel(fitLabel(floor - topUnderBough), topUnderBough),
+      ...positionLabel(fitLabel(maxY - topUnderBough), topUnderBough),
       knot: support,
       twigs: [],
       missingHeight: 0,
@@ -234,7 +234,7 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
   }
 
   const twigSpan = { left: span.left - 10 * unit, right: span.right + 10 * unit };
-  const minTop = getCeiling(twigSpan) + GAP + 3 * unit + threadLength;
+  const minTop = getMinY(twigSpan) + GAP + 3 * unit + threadLength;
   // A label has no caption, so a long one hangs past its bough, into the space where the caption would be.
   const maxHeight = support.y + CAPTION_DEPTH * figureSize - minTop;
   const label = fitLabel(maxHeight);
@@ -245,7 +245,7 @@ function placeLabel({ slot, name }: Figure, context: PlacementContext): LabelPla
     topAboveBough >= minTop ? topAboveBough : Math.max(minTop, support.y + 12 * unit - label.height);
   const knot = { x: support.x, y: top - threadLength, radius: unit };
   const twigs = [createLabelTwig(knot, label.width, context)];
-  return { ...hangLabel(label, top), knot, twigs, missingHeight: minHeight - maxHeight };
+  return { ...positionLabel(label, top), knot, twigs, missingHeight: minHeight - maxHeight };
 }
 
 export function placeFigure(figure: Figure, context: PlacementContext): Placement {

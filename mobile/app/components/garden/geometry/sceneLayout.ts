@@ -88,12 +88,12 @@ function distributeHeight(minHeights: readonly number[], totalHeight: number, ma
     remainingHeight -= minHeight;
     remainingCount -= 1;
   }
-  const level = remainingCount === 0 ? 0 : Math.min(maxHeight, remainingHeight / remainingCount);
-  return minHeights.map((minHeight) => Math.max(minHeight, level));
+  const commonHeight = remainingCount === 0 ? 0 : Math.min(maxHeight, remainingHeight / remainingCount);
+  return minHeights.map((minHeight) => Math.max(minHeight, commonHeight));
 }
 
-/** What a row needs beyond the default. The layout raises these values until every figure fits. */
-interface RowDemand {
+/** Lower bounds for one row. The layout increases them until every figure fits. */
+interface RowConstraints {
   minHeight: number;
   uprightDepth: number;
 }
@@ -110,7 +110,7 @@ function placeRows(
   { figures, pixelsPerUnit = 1 }: SceneOptions,
   skeleton: Skeleton,
   metrics: SceneMetrics,
-  floor: number,
+  maxY: number,
 ): Placement[][] {
   const { trunk, perches } = skeleton;
   const rowCount = perches[perches.length - 1].rowIndex + 1;
@@ -119,7 +119,7 @@ function placeRows(
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
     const rectsAbove = rows.slice(-1).flat().flatMap(getOccupiedRects);
     const perchesAbove = perches.filter((perch) => perch.rowIndex === rowIndex - 1);
-    const getCeiling = (span: Span): number =>
+    const getMinY = (span: Span): number =>
       Math.max(
         VERTICAL_MARGIN / 2,
         getBottom(rectsAbove, span),
@@ -131,8 +131,8 @@ function placeRows(
       ...metrics,
       pixelsPerUnit,
       trunk,
-      getCeiling,
-      floor: rowIndex === rowCount - 1 ? floor : null,
+      getMinY,
+      maxY: rowIndex === rowCount - 1 ? maxY : null,
     };
 
     rows.push(
@@ -174,22 +174,22 @@ export function layoutScene(options: SceneOptions): SceneLayout {
   const { figureSize, unit } = metrics;
   const captionHeight = clampValue(CAPTION_DEPTH * figureSize, 34, 60);
 
-  const demands = grid.rows.map((): RowDemand => ({
+  const rowConstraints = grid.rows.map((): RowConstraints => ({
     minHeight: Math.max(MIN_ROW_HEIGHT, 1.15 * figureSize),
     uprightDepth: 32 * unit,
   }));
   let margins = 2 * VERTICAL_MARGIN;
 
-  // Each pass either fits or raises a demand.
+  // Each pass either fits or increases a constraint.
   for (let passCount = 1; ; passCount += 1) {
-    const minHeights = demands.map(({ minHeight }) => minHeight);
+    const minHeights = rowConstraints.map(({ minHeight }) => minHeight);
     const rowHeights = distributeHeight(minHeights, options.height - margins, 1.6 * figureSize);
     const contentHeight = rowHeights.reduce((sum, rowHeight) => sum + rowHeight, margins);
     const height = Math.max(options.height, Math.floor(contentHeight));
 
     // Spare height goes mostly under the rows, where it shows the trunk.
     let rowBottom = VERTICAL_MARGIN + 0.4 * (height - contentHeight);
-    const rows = demands.map(({ uprightDepth }, rowIndex) => {
+    const rows = rowConstraints.map(({ uprightDepth }, rowIndex) => {
       rowBottom += rowHeights[rowIndex];
       return { y: rowBottom - captionHeight, uprightDepth };
     });
@@ -199,20 +199,20 @@ export function layoutScene(options: SceneOptions): SceneLayout {
 
     const bottom = getBottom(placements.flatMap(getOccupiedRects), { left: 0, right: width });
     const overflow = bottom + VERTICAL_MARGIN / 2 - height;
-    const shortfalls = placedRows.map((_, rowIndex) => {
+    const missingHeights = placedRows.map((_, rowIndex) => {
       const bendHeight = rowHeights[rowIndex] - (rows[rowIndex - 1]?.uprightDepth ?? 0);
       return Math.max(getMissingHeight(placedRows, rowIndex, skeleton), MIN_BEND_HEIGHT * unit - bendHeight);
     });
-    const doesFit = overflow <= 0 && Math.max(...shortfalls) <= 0 && !placements.some(touchesTrunk);
+    const doesFit = overflow <= 0 && Math.max(...missingHeights) <= 0 && !placements.some(touchesTrunk);
     if (doesFit || passCount === MAX_PASS_COUNT) {
       return { ...skeleton, ...metrics, seed, width, height, placements };
     }
 
     if (overflow > 0) margins += overflow + HEIGHT_STEP;
-    demands.forEach((demand, rowIndex) => {
-      const shortfall = shortfalls[rowIndex];
-      if (shortfall > 0) demand.minHeight = rowHeights[rowIndex] + shortfall + HEIGHT_STEP;
-      if (placedRows[rowIndex].some(touchesTrunk)) demand.uprightDepth += UPRIGHT_DEPTH_STEP * unit;
+    rowConstraints.forEach((constraints, rowIndex) => {
+      const missingHeight = missingHeights[rowIndex];
+      if (missingHeight > 0) constraints.minHeight = rowHeights[rowIndex] + missingHeight + HEIGHT_STEP;
+      if (placedRows[rowIndex].some(touchesTrunk)) constraints.uprightDepth += UPRIGHT_DEPTH_STEP * unit;
     });
   }
 }

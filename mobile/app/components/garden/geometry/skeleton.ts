@@ -7,6 +7,7 @@ import {
   roundCorners,
   taperLimb,
 } from 'app/components/garden/geometry/limb';
+import { RANDOM_STREAMS } from 'app/components/garden/geometry/randomStreams';
 import type { SlotGrid } from 'app/components/garden/geometry/slotGrid';
 
 export const PAGE_MARGIN = 5;
@@ -93,7 +94,7 @@ function findCrossing(x: number, row: Row, { seed, width, height, grid, unit }: 
 
 function createTrunk(crossings: readonly Crossing[], baseX: number, options: SkeletonOptions): Limb {
   const { seed, height, unit } = options;
-  const random = createRandom(seed, 1);
+  const random = createRandom(seed, RANDOM_STREAMS.trunk);
   const [top] = crossings;
   const leanDirection = seed % 2 === 0 ? 1 : -1;
   const base = { x: baseX, y: height + 40 * unit };
@@ -141,9 +142,10 @@ function createBough(
   options: SkeletonOptions,
 ): Limb {
   const { seed, rows, unit } = options;
-  const random = createRandom(seed, 2, rowIndex, direction);
+  const random = createRandom(seed, RANDOM_STREAMS.bough, rowIndex, direction);
   // Boughs on one side share a wave, shifted a little per row, so that the space between them stays usable.
-  const phase = createRandom(seed, 3, direction).drawBetween(0, 2 * Math.PI) + 0.9 * rowIndex;
+  const phase =
+    createRandom(seed, RANDOM_STREAMS.boughPhase, direction).drawBetween(0, 2 * Math.PI) + 0.9 * rowIndex;
   const slope = interpolateValue(-0.13, 0.02, rowIndex / rows.length);
   const meanY = rows[rowIndex].y + direction * (seed % 2 === 0 ? -7 : 7) * unit;
 

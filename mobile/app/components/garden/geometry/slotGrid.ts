@@ -7,8 +7,8 @@ export interface SlotGrid {
 }
 
 /**
- * Returns the smallest grid that holds `slotCount` slots. The grid grows by whole rows and columns, so a young
- * garden shows few, large birds, and a slot keeps its row and column as the garden fills.
+ * Returns the smallest grid that holds `slotCount` slots. The grid grows by whole rows and columns, so a page
+ * with few birds draws them large, and a slot keeps its row and column as the garden fills.
  */
 export function createSlotGrid(slotCount: number, maxColumnCount: number): SlotGrid {
   const maxRowCount = Math.ceil(SLOTS_PER_PAGE / maxColumnCount);

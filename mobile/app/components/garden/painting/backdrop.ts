@@ -1,6 +1,7 @@
 import type { Point, Size } from 'app/components/drawing/plane';
 import { createRandom, type Random } from 'app/components/drawing/random';
 import { formatEllipse, formatPolygon } from 'app/components/drawing/svgPath';
+import { RANDOM_STREAMS } from 'app/components/garden/geometry/randomStreams';
 import type { Layer } from 'app/components/garden/painting/layer';
 
 const GOLD_COLOR = '#d6b25c';
@@ -56,7 +57,7 @@ function outlineGoldClouds({ width, height }: Size, seed: number, random: Random
 /** Paints the silk ground, the moon, distant hills and gold clouds. Odd seeds mirror the composition. */
 export function paintBackdrop(size: Size, moon: Moon, seed: number): Layer[] {
   const { width, height } = size;
-  const random = createRandom(seed, 30);
+  const random = createRandom(seed, RANDOM_STREAMS.backdrop);
   const extent = Math.min(width, height);
   const getX = (fraction: number): number => width * (seed % 2 === 0 ? fraction : 1 - fraction);
   const hillStyle = { fill: HILL_COLOR, fades: true };

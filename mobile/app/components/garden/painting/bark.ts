@@ -2,6 +2,7 @@ import { getAngle, movePoint } from 'app/components/drawing/plane';
 import { createRandom, type Random } from 'app/components/drawing/random';
 import { formatEllipse, formatPoint } from 'app/components/drawing/svgPath';
 import { type Limb, type LimbPoint, subdivideLimb } from 'app/components/garden/geometry/limb';
+import { RANDOM_STREAMS } from 'app/components/garden/geometry/randomStreams';
 import type { Layer } from 'app/components/garden/painting/layer';
 
 const INK_COLOR = '#3b2f27';
@@ -143,7 +144,9 @@ export function paintBark(
   seed: number,
   unit: number,
 ): Layer[] {
-  const parts = limbs.map((limb, index) => paintLimb(limb, unit, createRandom(seed, 20, index)));
+  const parts = limbs.map((limb, index) =>
+    paintLimb(limb, unit, createRandom(seed, RANDOM_STREAMS.bark, index)),
+  );
   const joinParts = (key: BarkPart): string => parts.map((part) => part[key]).join('');
 
   return [

@@ -14,7 +14,7 @@ import type { Layer } from 'app/components/garden/painting/layer';
 import {
   findNearbyObstacles,
   type GrowthSpace,
-  isClear,
+  hasClearance,
   sampleLimb,
 } from 'app/components/garden/painting/twigs';
 import { SLOTS_PER_PAGE } from 'app/domain/card';
@@ -33,7 +33,9 @@ const ANTHER_COLOR = '#d9a12e';
 /** Lengths at a `unit` of 1. */
 const NODE_SPACING = 11;
 const MAX_LEAF_LENGTH = 16;
+const MAX_NODE_RADIUS = 2.4;
 
+export const BUD_FRACTION = 0.22;
 const FIRST_BUD_BIRD_COUNT = 2;
 const FIRST_BLOSSOM_BIRD_COUNT = 3;
 
@@ -49,7 +51,7 @@ export function getGrowth(birdCount: number): Growth {
   return {
     leaves: birdCount === 0 ? 0 : Math.min(1, 0.8 + fullness),
     blossom: birdCount < FIRST_BLOSSOM_BIRD_COUNT ? 0 : 0.72 * fullness ** 0.5,
-    buds: birdCount < FIRST_BUD_BIRD_COUNT ? 0 : 0.22,
+    buds: birdCount < FIRST_BUD_BIRD_COUNT ? 0 : BUD_FRACTION,
   };
 }
 
@@ -67,7 +69,7 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
   const buds: Pose[] = [];
 
   for (const { point, angle } of limbs.flatMap((limb) => sampleLimb(limb, NODE_SPACING * unit))) {
-    if (point.radius > 2.4 * unit) continue;
+    if (point.radius > MAX_NODE_RADIUS * unit) continue;
     // Seeded by position, so that what has grown stays in place when more grows.
     const random = createRandom(seed, Math.round(point.x), Math.round(point.y));
     const threshold = random.drawBetween(0, 1);
@@ -80,7 +82,7 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
         const size = random.drawBetween(9, MAX_LEAF_LENGTH) * unit;
         const leafAngle = angle + side * turn + random.drawBetween(-0.2, 0.2);
         const breadth = random.drawSign() * random.drawBetween(0.75, 1.1);
-        if (!isClear(obstacles, movePoint(point, leafAngle, 0.6 * size), 0.42 * size)) continue;
+        if (!hasClearance(obstacles, movePoint(point, leafAngle, 0.6 * size), 0.42 * size)) continue;
         leaves.push({ x: point.x, y: point.y, angle: leafAngle, size, breadth });
       }
       continue;
@@ -89,10 +91,10 @@ export function growFoliage(limbs: readonly Limb[], growth: Growth, space: Growt
     const outward = angle + side * random.drawBetween(0.7, 1.6);
     const center = movePoint(point, outward, point.radius + 1.7 * unit);
     const size = random.drawBetween(4.3, 6) * unit;
-    if (!isClear(obstacles, center, size)) continue;
-    const hasRoom = (): boolean =>
+    if (!hasClearance(obstacles, center, size)) continue;
+    const overlapsNoFlower = (): boolean =>
       flowers.every((flower) => getDistance(flower, center) > 0.82 * (flower.size + size));
-    if (threshold < growth.blossom && hasRoom()) {
+    if (threshold < growth.blossom && overlapsNoFlower()) {
       flowers.push({ ...center, angle: outward + Math.PI / 2, size, breadth: random.drawBetween(0.72, 1) });
     } else if (threshold >= 1 - growth.buds) {
       buds.push({

@@ -21,49 +21,49 @@ function createFormatter({ x, y, angle, size, breadth }: Pose): (along: number, 
 }
 
 export function outlineLeaf(pose: Pose): string {
-  const format = createFormatter(pose);
+  const formatVertex = createFormatter(pose);
   return (
-    `M${format(0.12, 0)}C${format(0.26, -0.34)} ${format(0.68, -0.24)} ${format(1, 0.12)}` +
-    `C${format(0.72, 0.1)} ${format(0.36, 0.33)} ${format(0.12, 0)}Z`
+    `M${formatVertex(0.12, 0)}C${formatVertex(0.26, -0.34)} ${formatVertex(0.68, -0.24)} ${formatVertex(1, 0.12)}` +
+    `C${formatVertex(0.72, 0.1)} ${formatVertex(0.36, 0.33)} ${formatVertex(0.12, 0)}Z`
   );
 }
 
 export function traceLeafVeins(pose: Pose): string {
-  const format = createFormatter(pose);
+  const formatVertex = createFormatter(pose);
   return (
-    `M${format(0, 0)}Q${format(0.55, -0.06)} ${format(0.93, 0.09)}` +
-    `M${format(0.43, -0.17)}L${format(0.27, -0.02)}L${format(0.42, 0.13)}` +
-    `M${format(0.63, -0.12)}L${format(0.48, -0.01)}L${format(0.61, 0.11)}`
+    `M${formatVertex(0, 0)}Q${formatVertex(0.55, -0.06)} ${formatVertex(0.93, 0.09)}` +
+    `M${formatVertex(0.43, -0.17)}L${formatVertex(0.27, -0.02)}L${formatVertex(0.42, 0.13)}` +
+    `M${formatVertex(0.63, -0.12)}L${formatVertex(0.48, -0.01)}L${formatVertex(0.61, 0.11)}`
   );
 }
 
 function createPolarFormatter(pose: Pose): (turn: number, radius: number) => string {
-  const format = createFormatter(pose);
+  const formatVertex = createFormatter(pose);
   return (turn, radius) =>
-    format(radius * Math.cos(2 * Math.PI * turn), radius * Math.sin(2 * Math.PI * turn));
+    formatVertex(radius * Math.cos(2 * Math.PI * turn), radius * Math.sin(2 * Math.PI * turn));
 }
 
 export function outlinePetals(pose: Pose): string {
-  const format = createPolarFormatter(pose);
+  const formatVertex = createPolarFormatter(pose);
   const petals = Array.from({ length: PETAL_COUNT }, (_, index) => {
-    const formatAt = (fraction: number, radius: number): string =>
-      format((index + fraction) / PETAL_COUNT, radius);
-    return `C${formatAt(0.02, 1.42)} ${formatAt(0.98, 1.42)} ${formatAt(1, 0.46)}`;
+    const formatPetalVertex = (fraction: number, radius: number): string =>
+      formatVertex((index + fraction) / PETAL_COUNT, radius);
+    return `C${formatPetalVertex(0.02, 1.42)} ${formatPetalVertex(0.98, 1.42)} ${formatPetalVertex(1, 0.46)}`;
   });
-  return `M${format(0, 0.46)}${petals.join('')}Z`;
+  return `M${formatVertex(0, 0.46)}${petals.join('')}Z`;
 }
 
 const STAMEN_TURNS = [0.08, 0.31, 0.5, 0.68, 0.9];
 
 export function traceStamens(pose: Pose): string {
-  const format = createPolarFormatter(pose);
-  return STAMEN_TURNS.map((turn) => `M${format(turn, 0.1)}L${format(turn, 0.5)}`).join('');
+  const formatVertex = createPolarFormatter(pose);
+  return STAMEN_TURNS.map((turn) => `M${formatVertex(turn, 0.1)}L${formatVertex(turn, 0.5)}`).join('');
 }
 
 /** Traces very short segments, which a round line cap draws as dots. */
 export function traceAnthers(pose: Pose): string {
-  const format = createPolarFormatter(pose);
-  return [format(0, 0), ...STAMEN_TURNS.map((turn) => format(turn, 0.54))]
+  const formatVertex = createPolarFormatter(pose);
+  return [formatVertex(0, 0), ...STAMEN_TURNS.map((turn) => formatVertex(turn, 0.54))]
     .map((point) => `M${point}h.1`)
     .join('');
 }

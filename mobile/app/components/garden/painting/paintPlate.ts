@@ -3,28 +3,32 @@ import { createRandom } from 'app/components/drawing/random';
 import { findLimbPoint, type Limb, roundCorners, taperLimb } from 'app/components/garden/geometry/limb';
 import { paintBackdrop } from 'app/components/garden/painting/backdrop';
 import { paintBark } from 'app/components/garden/painting/bark';
-import { growFoliage, paintFoliage } from 'app/components/garden/painting/foliage';
+import { BUD_FRACTION, growFoliage, paintFoliage } from 'app/components/garden/painting/foliage';
 import type { Layer } from 'app/components/garden/painting/layer';
 import { paintThreads } from 'app/components/garden/painting/paintScene';
 import { growTwigs } from 'app/components/garden/painting/twigs';
 import { type LabelLayout, layoutLabel } from 'app/components/species/labelLayout';
 
+/** Scale of the tree's details, where a full garden page has 1. */
 const UNIT = 1.7;
 
 /** The joints of a limb, as fractions of the plate's width and height. */
 interface LimbTemplate {
-  readonly xs: readonly number[];
-  readonly ys: readonly number[];
+  readonly xFractions: readonly number[];
+  readonly yFractions: readonly number[];
 }
 
 const BOUGH: LimbTemplate = {
-  xs: [-0.06, 0.09, 0.2, 0.33, 0.5, 0.62, 0.76, 0.86, 0.93],
-  ys: [0.26, 0.19, 0.2, 0.11, 0.13, 0.1, 0.17, 0.17, 0.24],
+  xFractions: [-0.06, 0.09, 0.2, 0.33, 0.5, 0.62, 0.76, 0.86, 0.93],
+  yFractions: [0.26, 0.19, 0.2, 0.11, 0.13, 0.1, 0.17, 0.17, 0.24],
 };
-const DROOPING_FORK: LimbTemplate = { xs: [0.13, 0.11, 0.18, 0.18, 0.23], ys: [0.31, 0.4, 0.5, 0.6, 0.69] };
+const DROOPING_FORK: LimbTemplate = {
+  xFractions: [0.13, 0.11, 0.18, 0.18, 0.23],
+  yFractions: [0.31, 0.4, 0.5, 0.6, 0.69],
+};
 const SPRIG: LimbTemplate = {
-  xs: [-0.05, 0.08, 0.19, 0.31, 0.44, 0.55, 0.64],
-  ys: [0, 0.06, 0.045, 0.085, 0.055, 0.08, 0.06],
+  xFractions: [-0.05, 0.08, 0.19, 0.31, 0.44, 0.55, 0.64],
+  yFractions: [0, 0.06, 0.045, 0.085, 0.055, 0.08, 0.06],
 };
 
 interface PlateOptions extends Size {
@@ -38,11 +42,14 @@ interface Plate {
   readonly frame: Rect;
 }
 
-function createJoints({ xs, ys }: LimbTemplate, { seed, width, height }: PlateOptions): Point[] {
+function createJoints(
+  { xFractions, yFractions }: LimbTemplate,
+  { seed, width, height }: PlateOptions,
+): Point[] {
   const random = createRandom(seed);
-  return xs.map((x, index) => ({
+  return xFractions.map((x, index) => ({
     x: width * ((seed % 2 === 0 ? x : 1 - x) + random.drawBetween(-0.015, 0.015)),
-    y: height * (ys[index] + random.drawBetween(-0.01, 0.01)),
+    y: height * (yFractions[index] + random.drawBetween(-0.01, 0.01)),
   }));
 }
 
@@ -52,7 +59,7 @@ function paintSurroundings(boughs: readonly Limb[], frame: Rect, options: PlateO
   const twigs = growTwigs([], boughs, space);
   const foliage = growFoliage(
     [...twigs, ...boughs],
-    { leaves: 0.7, blossom: isFlowering ? 0.75 : 0, buds: 0.22 },
+    { leaves: 0.7, blossom: isFlowering ? 0.75 : 0, buds: BUD_FRACTION },
     space,
   );
   return [

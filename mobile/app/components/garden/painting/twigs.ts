@@ -13,6 +13,7 @@ import {
   type LimbPoint,
   taperLimb,
 } from 'app/components/garden/geometry/limb';
+import { RANDOM_STREAMS } from 'app/components/garden/geometry/randomStreams';
 
 const UP = -Math.PI / 2;
 const DOWN = Math.PI / 2;
@@ -40,7 +41,7 @@ interface Shoot {
   readonly random: Random;
 }
 
-export function isClear(obstacles: readonly Rect[], point: Point, clearance: number): boolean {
+export function hasClearance(obstacles: readonly Rect[], point: Point, clearance: number): boolean {
   return !obstacles.some((obstacle) => containsPoint(obstacle, point, clearance));
 }
 
@@ -104,7 +105,7 @@ function createBoughShoots(bough: Limb, boughIndex: number, { seed, unit }: Grow
   return sampleLimb(bough.slice(1), BOUGH_TWIG_SPACING * unit)
     .slice(1)
     .map(({ point, angle }, index) => {
-      const random = createRandom(seed, 10, boughIndex, index);
+      const random = createRandom(seed, RANDOM_STREAMS.boughShoot, boughIndex, index);
       const outward = Math.sign(Math.cos(angle));
       const isRising = (index + boughIndex) % 2 === 0;
       return {
@@ -122,7 +123,7 @@ function createTrunkShoots(trunk: Limb, { seed, unit }: GrowthSpace): Shoot[] {
   return sampleLimb(trunk, TRUNK_TWIG_SPACING * unit)
     .slice(1)
     .map(({ point, angle }, index) => {
-      const random = createRandom(seed, 11, index);
+      const random = createRandom(seed, RANDOM_STREAMS.trunkShoot, index);
       const turn = (index % 2 === 0 ? 1 : -1) * random.drawBetween(0.7, 1.1);
       return { root: point, angle: angle + turn, segmentCount: random.drawBetween(5, 9), random };
     });
@@ -150,7 +151,9 @@ export function growTwigs(trunk: Limb, boughs: readonly Limb[], space: GrowthSpa
     const canEnter = (point: Point): boolean => {
       const isLeavingParent = getDistance(root, point) < root.radius + 1.5 * cellSize;
       const isVacant = isLeavingParent || !occupiedCells.has(getCellIndex(point));
-      return isVacant && containsPoint(bounds, point) && isClear(obstacles, point, TWIG_CLEARANCE * unit);
+      return (
+        isVacant && containsPoint(bounds, point) && hasClearance(obstacles, point, TWIG_CLEARANCE * unit)
+      );
     };
     const twigs = growTwig(shoot, unit, canEnter);
     twigs.forEach(occupyCells);

@@ -4,7 +4,7 @@ import { Animated, Easing, StyleSheet } from 'react-native';
 const ARRIVAL_DELAY_MS = 200;
 const ARRIVAL_DURATION_MS = 650;
 
-/** Flies its children in from above and lets them settle. */
+/** Fades its children in while it translates them from the upper right to their position. */
 export function Arrival({ children }: { readonly children: ReactNode }): ReactElement {
   const [progress] = useState(() => new Animated.Value(0));
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getFrameStyle } from 'app/components/drawing/frameStyle';
 import { CAPTION_LINE_HEIGHT_EM, type CaptionLayout } from 'app/components/garden/geometry/placement';
-import { InkText } from 'app/components/species/InkText';
+import { PositionedText } from 'app/components/species/PositionedText';
 import { useLanguage } from 'app/locales/useLanguage';
 
 interface CaptionProps {
@@ -17,7 +17,7 @@ export function Caption({ caption, scale, color }: CaptionProps): ReactElement {
   return (
     <View style={getFrameStyle(caption, scale)}>
       {caption.lines.map((line, index) => (
-        <InkText
+        <PositionedText
           key={index}
           text={line}
           language={language}

@@ -37,7 +37,7 @@ function PageScroller({
     scrollViewRef.current?.scrollTo({ x: pageIndex * width, animated: false });
   }, [pageIndex, width]);
 
-  function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     // A hidden screen reports a size and an offset of zero.
     if (nativeEvent.layoutMeasurement.width === 0) return;
     const offset = clampValue(nativeEvent.contentOffset.x, 0, (pageCount - 1) * width);
@@ -67,7 +67,7 @@ function PageScroller({
       contentOffset={initialOffset}
       contentContainerStyle={{ width: pageCount * width, paddingLeft: nearbyPageIndexes[0] * width }}
       onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: pageIndex * width, animated: false })}
-      onScroll={followScroll}
+      onScroll={handleScroll}
     >
       {nearbyPageIndexes.map((index) => (
         <View key={index} style={size}>

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from 'app/components/common/AppText';
 import { IconButton } from 'app/components/common/IconButton';
 import type { PagePosition } from 'app/components/garden/scene/GardenPager';
-import { BAR_MAX_FONT_SCALE } from 'app/theme/metrics';
+import { BAR_MAX_FONT_SCALE, MIN_TARGET_SIZE } from 'app/theme/metrics';
 
 /** The page number between two arrows, for an `ActionStrip`. */
 export function PageArrows({ pageCount, pageIndex, onPageChange }: PagePosition): ReactElement {
@@ -42,5 +42,5 @@ export function PageArrows({ pageCount, pageIndex, onPageChange }: PagePosition)
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  position: { minWidth: 44 },
+  position: { minWidth: MIN_TARGET_SIZE },
 });

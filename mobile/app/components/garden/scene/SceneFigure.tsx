@@ -56,11 +56,15 @@ export function SceneFigure({
   const illustration = findIllustration(useServices().assets, species);
   const { frame } = placement;
   const target = getTargetRect(placement);
-  const toLocal = <T extends Rect>(rect: T): T => ({ ...rect, x: rect.x - target.x, y: rect.y - target.y });
+  const getLocalRect = <Shape extends Rect>(rect: Shape): Shape => ({
+    ...rect,
+    x: rect.x - target.x,
+    y: rect.y - target.y,
+  });
 
   const content = (
     <>
-      <View style={getFrameStyle(toLocal(frame), scale)}>
+      <View style={getFrameStyle(getLocalRect(frame), scale)}>
         {placement.kind === 'label' && (
           <LabelSheet
             species={species}
@@ -85,7 +89,7 @@ export function SceneFigure({
         )}
       </View>
       {placement.kind === 'bird' && (
-        <Caption caption={toLocal(placement.caption)} scale={scale} color={palette.ink} />
+        <Caption caption={getLocalRect(placement.caption)} scale={scale} color={palette.ink} />
       )}
     </>
   );

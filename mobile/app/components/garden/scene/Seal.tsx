@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { InkText } from 'app/components/species/InkText';
+import { PositionedText } from 'app/components/species/PositionedText';
 import { useLanguage } from 'app/locales/useLanguage';
 import type { Palette } from 'app/theme/palette';
 
@@ -13,7 +13,7 @@ export function Seal({ size, palette }: { readonly size: number; readonly palett
     <View
       style={{ width: size, height: size, borderRadius: 0.12 * size, backgroundColor: palette.vermilion }}
     >
-      <InkText
+      <PositionedText
         text={t('garden.seal')}
         language={language}
         centerX={size / 2}

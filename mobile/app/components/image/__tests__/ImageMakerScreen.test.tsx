@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { Dimensions, StyleSheet, Text, useColorScheme } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { BULBUL, fixtureAssets, KINGFISHER, WHITE_EYE } from 'app/__tests__/support/fixtureAssets';
+import { pressButtonTwice } from 'app/__tests__/support/pressButton';
 import { renderApp, type RenderOptions } from 'app/__tests__/support/renderApp';
 import { RESOURCES } from 'app/locales/resources';
 import type { StackParams } from 'app/navigation/routes';
@@ -44,7 +45,7 @@ function displayImages(images = getImages()) {
   act(() => images.forEach((image) => image.props.onDisplay()));
 }
 
-async function pressButton(label: string) {
+async function pressControl(label: string) {
   await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
@@ -60,7 +61,7 @@ describe('a print', () => {
   test('can be square', async () => {
     await openImageMaker(BIRD);
 
-    await pressButton(zh.image.format.square);
+    await pressControl(zh.image.format.square);
 
     expect(getPrint().props.style.height).toBe(getPrint().props.style.width);
   });
@@ -128,7 +129,7 @@ describe('the QR code', () => {
     await openImageMaker(BIRD, { settings: { qrDefault: false } });
     expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
 
-    await pressButton(zh.image.qrCode);
+    await pressControl(zh.image.qrCode);
 
     expect(screen.UNSAFE_queryByType(QRCode)).not.toBeNull();
   });
@@ -149,7 +150,7 @@ describe('an export', () => {
     await openImageMaker(BIRD);
     displayImages();
 
-    await pressButton(zh.image.format.square);
+    await pressControl(zh.image.format.square);
 
     expect(getSaveButton()).toBeDisabled();
   });
@@ -160,7 +161,7 @@ describe('an export', () => {
     act(() => getImages()[0].props.onError());
     expect(getSaveButton()).toBeDisabled();
 
-    await pressButton(zh.common.retry);
+    await pressControl(zh.common.retry);
     displayImages();
     expect(getSaveButton()).toBeEnabled();
   });
@@ -168,7 +169,7 @@ describe('an export', () => {
   test('saves a restored card to Photos and says so', async () => {
     await openImageMaker(TEXT_ONLY_BIRD, { cards: [{ speciesId: WHITE_EYE.id, unlocked: false }] });
 
-    await pressButton(zh.image.save);
+    await pressControl(zh.image.save);
 
     expect(screen.getByText(zh.image.saved)).toBeTruthy();
   });
@@ -176,10 +177,7 @@ describe('an export', () => {
   test('runs once for a double tap', async () => {
     const { adapters } = await openImageMaker(TEXT_ONLY_BIRD);
 
-    await act(async () => {
-      fireEvent.press(getSaveButton());
-      fireEvent.press(getSaveButton());
-    });
+    await pressButtonTwice(zh.image.save);
 
     expect(adapters.imageExporter.saveToPhotos).toHaveBeenCalledTimes(1);
   });
@@ -188,8 +186,8 @@ describe('an export', () => {
     const { adapters } = await openImageMaker(TEXT_ONLY_BIRD);
     adapters.imageExporter.saveToPhotos.mockResolvedValue('denied');
 
-    await pressButton(zh.image.save);
-    await pressButton(zh.common.openSettings);
+    await pressControl(zh.image.save);
+    await pressControl(zh.common.openSettings);
 
     expect(screen.getByRole('alert')).toHaveTextContent(zh.image.denied);
     expect(adapters.device.openSystemSettings).toHaveBeenCalled();
@@ -198,7 +196,7 @@ describe('an export', () => {
   test('shares a file whose name holds no date', async () => {
     const { adapters } = await openImageMaker(TEXT_ONLY_BIRD);
 
-    await pressButton(zh.image.share);
+    await pressControl(zh.image.share);
 
     expect(adapters.imageExporter.shareImage.mock.calls[0][0].fileName).toBe(
       'songbough-zosterops-japonicus.jpg',
@@ -209,7 +207,7 @@ describe('an export', () => {
     const { adapters } = await openImageMaker(TEXT_ONLY_BIRD);
     adapters.imageExporter.shareImage.mockRejectedValue(new Error('No space left on device'));
 
-    await pressButton(zh.image.share);
+    await pressControl(zh.image.share);
 
     expect(screen.getByRole('alert')).toHaveTextContent(zh.image.exportFailed);
     expect(screen.getByLabelText(zh.image.share)).toBeEnabled();

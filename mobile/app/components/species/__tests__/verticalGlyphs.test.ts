@@ -7,7 +7,7 @@ test('runs down each column, and from right to left', () => {
   expect(third.x).toBeLessThan(first.x);
 });
 
-test('turns the long vowel mark and brackets, and not the middle dot', () => {
+test('rotates the long vowel mark and brackets, and not the middle dot', () => {
   const rotatedGlyphs = layoutVerticalGlyphs(['ケープ・（鳥）']).filter((glyph) => glyph.rotated);
 
   expect(rotatedGlyphs.map((glyph) => glyph.text)).toEqual(['ー', '（', '）']);
@@ -21,7 +21,7 @@ test('moves a small kana to the upper right of its square', () => {
   expect(smallKana.y).toBeLessThan(fullKana.y);
 });
 
-test('turns each word of a scientific name as a whole', () => {
+test('rotates each word of a scientific name as a whole', () => {
   expect(layoutVerticalGlyphs(['Prinia', 'striata'])).toMatchObject([
     { text: 'Prinia', rotated: true },
     { text: 'striata', rotated: true },

@@ -13,7 +13,7 @@ test.each([3, 4, 5, 7])('never exceeds %i columns', (maxColumnCount) => {
   expect(createSlotGrid(SLOTS_PER_PAGE, maxColumnCount).columnCount).toBeLessThanOrEqual(maxColumnCount);
 });
 
-test('is small for a young garden', () => {
+test('has two rows and two columns for three slots', () => {
   expect(createSlotGrid(3, 5).rows).toEqual([
     [0, 2],
     [1, 3],

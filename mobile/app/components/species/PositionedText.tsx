@@ -7,19 +7,19 @@ import { getFontFamily } from 'app/theme/typography';
 /** Above the natural line height of every bundled font, so that no platform clips or shifts the glyphs. */
 const LINE_BOX_EM = 1.5;
 
-interface InkTextProps {
+interface PositionedTextProps {
   readonly text: string;
   readonly language: Language;
   readonly centerX: number;
   readonly centerY: number;
   readonly fontSize: number;
   readonly color: string;
-  /** Turns the text a quarter turn clockwise. */
+  /** Rotates the text by 90° clockwise. */
   readonly rotated?: boolean;
 }
 
-/** One line of lettering at an exact position. It ignores the system font scale, which its caller applies. */
-export function InkText({
+/** One line of text at an exact position. It ignores the system font scale, which its caller applies. */
+export function PositionedText({
   text,
   language,
   centerX,
@@ -27,7 +27,7 @@ export function InkText({
   fontSize,
   color,
   rotated,
-}: InkTextProps): ReactElement {
+}: PositionedTextProps): ReactElement {
   const isLatin = isLatinText(text);
   const scaledFontSize = isLatin ? fontSize * LATIN_FONT_SCALE : fontSize;
   // Android rounds font sizes up to whole pixels, so the box is wider than the measured line.
