@@ -8,7 +8,7 @@ export interface LicenceEntry {
 }
 
 function describeLibrary({ name, version, licence, text }: LibraryLicence): LicenceEntry {
-  return { title: name, subtitle: `${version} · ${licence}`, text };
+  return { title: name, subtitle: version === '' ? licence : `${version} · ${licence}`, text };
 }
 
 /** Returns the works, fonts or libraries that are listed under the article of `topic`. */

@@ -9,7 +9,7 @@ export const card: Translation<typeof zh> = {
     both: '日本と中国で記録あり',
     china: '中国で記録あり',
     japan: '日本で記録あり',
-    neither: '日本と中国の目録になし',
+    neither: '日本と中国の目録にない種',
   },
   seal: { unlocked: '初音', restored: '旧蔵' },
   state: { unlocked: '解放済み', restored: 'バックアップから復元、未解放', uncollected: '未収集' },
@@ -22,7 +22,7 @@ export const card: Translation<typeof zh> = {
   confirmationTotal: '{{total}}回',
   makeImage: '画像を作る',
   shareToPlaza: '広場に投稿',
-  move: '場所を移す',
+  move: '場所を変える',
   gardenPage: '庭の{{page}}ページ目',
   zoom: {
     open: '{{name}}の図版を拡大する',
@@ -40,7 +40,7 @@ export const card: Translation<typeof zh> = {
     joinedOverLimit:
       'バックアップとの統合で{{limit}}文字を超えました。全文が残っています。短くはできますが、これ以上長くはできません。',
     saveFailed:
-      'メモを保存できませんでした。入力した文章はここに残っています。端末の空き容量を確認してください。',
+      'メモを保存できませんでした。入力した文章はここに残っています。端末の空き容量を確かめてください。',
     loadFailed: 'メモを読み込めませんでした。内容は変更されていません。',
     leaveTitle: 'メモが保存されていません',
     leaveMessage: 'このまま戻ると、最後に保存したあとの変更は失われます。',

@@ -27,7 +27,7 @@ export const collection: Translation<typeof zh> = {
   index: '目次',
   empty: {
     title: '収集した鳥はまだいません',
-    message: '「聴く」で鳥の声を録音して確認すると、ここに並びます。',
+    message: '「聴く」で鳥の声を識別して確認すると、ここに並びます。',
   },
   search: {
     label: '鳥とメモを検索',

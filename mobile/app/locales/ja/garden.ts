@@ -25,7 +25,7 @@ export const garden: Translation<typeof zh> = {
     image: '画像を作る',
     imageDescription: 'このページを一枚の花鳥画にします',
     plaza: '広場に投稿',
-    plazaDescription: '公開されるのは鳥の名前と投稿文だけです',
+    plazaDescription: 'ニックネーム、鳥の名前、投稿文だけを公開します',
     plazaUnavailable: 'このページには解放済みのカードがありません',
   },
   move: {

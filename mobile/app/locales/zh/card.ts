@@ -35,7 +35,7 @@ export const card = {
     tooLong: '超出 {{excess}} 字，删减后才能保存。',
     joinedOverLimit: '合并备份后，这条笔记超过了 {{limit}} 字。内容已完整保留，可以删减，但不能再加长。',
     saveFailed: '笔记没能保存，文字还在这里。请确认手机还有存储空间。',
-    loadFailed: '暂时读不出笔记，内容没有被改动。',
+    loadFailed: '暂时无法读取笔记，内容没有被改动。',
     leaveTitle: '笔记还没有保存',
     leaveMessage: '现在离开，上次保存之后的修改会丢失。',
     discard: '放弃修改',

@@ -22,7 +22,7 @@ export const garden = {
     image: '生成图片',
     imageDescription: '把这一页做成一幅花鸟画',
     plaza: '分享到广场',
-    plazaDescription: '只公开鸟名和你另写的文字',
+    plazaDescription: '只公开昵称、鸟名和你另写的文字',
     plazaUnavailable: '本页还没有已解锁的鸟卡',
   },
   move: {
@@ -32,6 +32,6 @@ export const garden = {
     swap: '与{{name}}交换位置',
     keep: '让{{name}}留在原位',
     done: '已移动{{name}}',
-    failed: '没能移动，鸟卡仍在原位。请确认手机还有存储空间，再试一次。',
+    failed: '没能移动，鸟卡仍在原位。请确认手机还有存储空间，然后重试。',
   },
 } as const;

@@ -8,7 +8,7 @@ export const image = {
   share: '分享',
   saved: '已保存到相册',
   denied: '还没有向相册添加照片的权限。可以在系统设置里开启，或改用“分享”。',
-  exportFailed: '没能导出图片。请确认手机还有存储空间，再试一次。',
+  exportFailed: '没能导出图片。请确认手机还有存储空间，然后重试。',
   loadFailed: '插画没能加载。',
   gardenSubtitle: '枝头的 {{total}} 种鸟',
 } as const;

@@ -32,7 +32,7 @@ export const licences = {
   fonts: {
     title: '字体',
     sections: [
-      { heading: '随应用附带的字体', body: '鸣枝附带下列字体中用到的字形。点按名称可以阅读许可全文。' },
+      { heading: '随应用附带的字体', body: '鸣枝附带下列字体中用到的字形。轻点名称可以阅读许可全文。' },
     ],
   },
   data: {
@@ -62,6 +62,6 @@ export const licences = {
   },
   libraries: {
     title: '开源软件',
-    sections: [{ heading: '感谢这些项目', body: '鸣枝使用了下列开源软件。点按名称可以阅读许可全文。' }],
+    sections: [{ heading: '感谢这些项目', body: '鸣枝使用了下列开源软件。轻点名称可以阅读许可全文。' }],
   },
 } as const;

@@ -1,6 +1,6 @@
 export const settings = {
   title: '设置',
-  saveFailed: '设置没有保存。请确认手机还有存储空间，然后再试一次。',
+  saveFailed: '设置没能保存。请确认手机还有存储空间，然后重试。',
   language: { title: '语言 / 言語', name: '简体中文' },
   checklist: {
     title: '鸟类名录',

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from 'app/__tests__/support/fakeDevice';
 import { createFaultyDatabase } from 'app/__tests__/support/faultyDatabase';
+import { fixtureAssets } from 'app/__tests__/support/fixtureAssets';
 import { renderApp } from 'app/__tests__/support/renderApp';
 import { openSeededDatabase } from 'app/__tests__/support/seedDatabase';
 import { RESOURCES } from 'app/locales/resources';
@@ -35,7 +36,7 @@ test('the checklist follows the language until one is selected', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a selected checklist outlasts a language change', async () => {
+test('a selected checklist survives a language change', async () => {
   await renderApp({ tab: 'Settings' });
 
   pressControl('radio', zh.settings.checklist.both);
@@ -85,6 +86,17 @@ test.each([
   fireEvent.press(await screen.findByRole('button', { name: entryName }));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('lists a library without a version by its licence alone', async () => {
+  const library = { name: 'LiteRT', version: '', licence: 'Apache-2.0', text: 'Apache License' };
+  await renderApp({
+    tab: 'Settings',
+    routes: [{ name: 'Licences', params: { topic: 'libraries' } }],
+    assets: { ...fixtureAssets, loadLibraryLicences: () => [library] },
+  });
+
+  expect(await screen.findByText('Apache-2.0')).toBeOnTheScreen();
 });
 
 test('shows no feedback row when no contact is configured', async () => {
