@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-
 import type { AudioDecoder } from 'app/recognition/importClip';
 import type { PcmAudio } from 'app/recognition/pcmAudio';
-
 import { decodeWav, isWav, readWavLayout } from './decodeWav';
 
 /** Decodes WAV, MP3, FLAC, Ogg Vorbis or Ogg Opus at its own sample rate. The format is judged by content. */

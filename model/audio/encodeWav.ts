@@ -1,6 +1,5 @@
-import wavefile from 'wavefile';
-
 import type { PcmAudio } from 'app/recognition/pcmAudio';
+import wavefile from 'wavefile';
 
 const MAX_INT16 = 2 ** 15 - 1;
 

@@ -1,6 +1,5 @@
 import { downmixChannels } from 'app/recognition/signal/downmix';
 import { resampleClip } from 'app/recognition/signal/resampler';
-
 import { readAudioFile } from './decodeAudio';
 
 /** Reads an audio file as mono samples at the model's rate. */

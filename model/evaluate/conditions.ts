@@ -1,5 +1,4 @@
 import { SAMPLE_RATE } from 'app/recognition/classifier';
-
 import { readModelInput } from '../audio/readModelInput';
 import {
   createRandom,

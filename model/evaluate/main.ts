@@ -1,10 +1,8 @@
 // Scores a labelled set through the app's pipeline and model, and through stock BirdNET.
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
 import type { Candidate } from 'app/domain/identification';
 import { SAMPLE_RATE } from 'app/recognition/classifier';
-
 import { obtainPinnedFile, STOCK_MODEL_FILE } from '../assets/pinnedFiles';
 import { loadModel } from '../identify/loadModel';
 import { resolveArgumentPath } from '../identify/resolveArgumentPath';

@@ -4,7 +4,6 @@ import { getDurationSec, type PcmAudio } from 'app/recognition/pcmAudio';
 import { createRecognizer } from 'app/recognition/recognizer';
 import type { RecognitionResult } from 'app/recognition/result';
 import { createScoreTable } from 'app/recognition/scoreTable';
-
 import type { LoadedModel } from '../identify/loadModel';
 
 /** BirdNET's makers drop a last window that holds less than one second. */

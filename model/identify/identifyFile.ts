@@ -1,8 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
-
 import { ClipError, getErrorMessage, type ClipErrorReason } from 'app/recognition/errors';
 import { recognizeClip, type ClipFile } from 'app/recognition/importClip';
-
 import { nodeAudioDecoder } from '../audio/decodeAudio';
 import type { LoadedModel } from './loadModel';
 

@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-
 import { createCatalogue, type Catalogue, type CatalogueData } from 'app/domain/catalogue';
 import type { Classifier } from 'app/recognition/classifier';
-
 import { BUNDLED_MODEL_PATH, CATALOGUE_PATH } from '../assets/paths';
 import { loadNodeClassifier } from '../runtime/loadNodeClassifier';
 

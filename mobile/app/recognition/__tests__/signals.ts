@@ -1,5 +1,4 @@
 import { randomLcg, randomNormal } from 'd3-random';
-
 import { SAMPLE_RATE } from 'app/recognition/classifier';
 
 export function createSignal(

@@ -93,32 +93,34 @@ export function createResampler(inputRate: number): Resampler {
   return { resampleBlock, flushOutput: () => resampleBlock(new Float32Array(radius)) };
 }
 
+/** Works phase by phase, so that an interpreter reads each tap once for all the outputs that share it. */
 function convolveKernels(
   input: Float32Array,
   kernels: readonly number[][],
   startPosition: number,
-  positionStep: number,
+  inputRate: number,
   outputCount: number,
 ): Float32Array {
   const output = new Float32Array(outputCount);
-  const positionsPerSample = SAMPLE_RATE;
-  const phaseCount = kernels.length;
-  const tapCount = kernels[0].length;
+  const divisor = computeGreatestCommonDivisor(SAMPLE_RATE, inputRate);
+  const outputPeriod = SAMPLE_RATE / divisor;
+  const inputPeriod = inputRate / divisor;
 
-  for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
-    const position = startPosition + outputIndex * positionStep;
-    let inputIndex = (position / positionsPerSample) | 0;
-    const remainder = position - inputIndex * positionsPerSample;
-    const kernel = kernels[((remainder * phaseCount) / positionsPerSample) | 0];
-    let sum = 0;
-    for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 4, inputIndex += 4) {
-      sum +=
-        kernel[tapIndex] * input[inputIndex] +
-        kernel[tapIndex + 1] * input[inputIndex + 1] +
-        kernel[tapIndex + 2] * input[inputIndex + 2] +
-        kernel[tapIndex + 3] * input[inputIndex + 3];
+  for (let firstOutputIndex = 0; firstOutputIndex < Math.min(outputPeriod, outputCount); firstOutputIndex++) {
+    const position = startPosition + firstOutputIndex * inputRate;
+    const kernel = kernels[Math.floor(((position % SAMPLE_RATE) * kernels.length) / SAMPLE_RATE)];
+    for (let tapIndex = 0; tapIndex < kernel.length; tapIndex += TAPS_PER_ITERATION) {
+      const tap0 = kernel[tapIndex];
+      const tap1 = kernel[tapIndex + 1];
+      const tap2 = kernel[tapIndex + 2];
+      const tap3 = kernel[tapIndex + 3];
+      let index = Math.floor(position / SAMPLE_RATE) + tapIndex;
+      for (let outputIndex = firstOutputIndex; outputIndex < outputCount; outputIndex += outputPeriod) {
+        output[outputIndex] +=
+          tap0 * input[index] + tap1 * input[index + 1] + tap2 * input[index + 2] + tap3 * input[index + 3];
+        index += inputPeriod;
+      }
     }
-    output[outputIndex] = sum;
   }
   return output;
 }

@@ -1,5 +1,4 @@
 import FFT from 'fft.js';
-
 import { SAMPLE_RATE, WINDOW_DURATION_SEC } from 'app/recognition/classifier';
 
 /** The gate and the display need nothing above 12 kHz, and half the rate halves the cost of the FFT. */
