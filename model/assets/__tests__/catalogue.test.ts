@@ -31,6 +31,11 @@ describe('catalogue', () => {
     expect(countSpecies((bird) => bird.illustrationAsset && !bird.inChina && !bird.inJapan)).toBe(0);
   });
 
+  it("gives Gould's Siberian Grosbeak to the long-tailed rosefinch, not the pine grosbeak", () => {
+    expect(getSpecies('carpodacus-sibiricus').illustrationAsset).toBe('carpodacus-sibiricus');
+    expect(getSpecies('pinicola-enucleator').illustrationAsset).toBeNull();
+  });
+
   it('lists exactly the families of the illustrated birds', () => {
     const usedFamilies = new Set(species.map((bird) => bird.family).filter(Boolean));
     expect(families).toHaveLength(82);
