@@ -1,12 +1,10 @@
-import { loadAndCompile, loadLiteRt, Tensor, type CompiledModel } from '@litertjs/core';
+import { loadLiteRt } from '@litertjs/core';
 import { expose } from 'comlink';
+import type { Classifier } from 'app/recognition/classifier';
+import { compileClassifier, printRuntimeError } from '../../model/runtime/compileClassifier';
 import { MODEL_URL, WASM_DIRECTORY_URL } from '../publicFiles';
 
-let model: CompiledModel;
-
-function printRuntimeError(line: string): void {
-  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
-}
+let classifier: Classifier;
 
 const classifierWorker = {
   async loadModel(): Promise<void> {
@@ -18,20 +16,10 @@ const classifierWorker = {
       },
     });
     await loadLiteRt(WASM_DIRECTORY_URL);
-    model = await loadAndCompile(MODEL_URL, { accelerator: 'wasm' });
+    classifier = await compileClassifier(MODEL_URL);
   },
 
-  async classifyWindow(samples: Float32Array): Promise<Float32Array> {
-    const input = new Tensor(samples, [1, samples.length]);
-    try {
-      const [output] = await model.run([input]);
-      const logits = output.toTypedArray() as Float32Array;
-      output.delete();
-      return logits;
-    } finally {
-      input.delete();
-    }
-  },
+  classifyWindow: (samples: Float32Array): Promise<Float32Array> => classifier.classifyWindow(samples),
 };
 
 export type ClassifierWorker = typeof classifierWorker;

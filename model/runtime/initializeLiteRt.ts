@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { compileFunction } from 'node:vm';
 import { loadLiteRt } from '@litertjs/core';
+import { printRuntimeError } from './compileClassifier';
 
 /** The build without relaxed SIMD, whose results depend on neither the Node version nor the processor. */
 const WASM_LOADER_FILE = 'litert_wasm_compat_internal.js';
@@ -41,8 +42,4 @@ function importModuleFactory(scriptPath: string): void {
   const runScript = compileFunction(source, ['require', '__dirname', '__filename'], { filename: scriptPath });
   const moduleFactory: unknown = runScript(createRequire(scriptPath), path.dirname(scriptPath), scriptPath);
   Object.assign(globalThis, { ModuleFactory: moduleFactory });
-}
-
-function printRuntimeError(line: string): void {
-  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
 }
