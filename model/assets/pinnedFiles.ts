@@ -1,3 +1,4 @@
+import { setDefaultAutoSelectFamilyAttemptTimeout } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 import { obtainFile, type PinnedFile } from './download/obtainFile';
@@ -9,6 +10,10 @@ import { readTable } from './tables';
 export const STOCK_MODEL_FILE = 'birdnet/BirdNET_GLOBAL_6K_V2.4_Model_FP32.tflite';
 
 const DEFAULT_MIRROR_DIRECTORY = '../shared/downloads';
+/** Node's default of 250 ms for each address of a host fails every connection on a high-latency link. */
+const CONNECTION_ATTEMPT_TIMEOUT_MS = 2000;
+
+setDefaultAutoSelectFamilyAttemptTimeout(CONNECTION_ATTEMPT_TIMEOUT_MS);
 
 function readPinnedFiles(): PinnedFile[] {
   const sha256 = z.hash('sha256');

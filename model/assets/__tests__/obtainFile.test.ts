@@ -55,6 +55,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  vi.restoreAllMocks();
   server.closeAllConnections();
   server.close();
   rmSync(directory, { recursive: true });
@@ -130,6 +131,12 @@ describe('obtainFile', () => {
     expect(message).toContain(pin.file);
     expect(message).toContain(pin.url);
     expect(message).toContain('ASSET_MIRROR_DIRECTORY');
+  });
+
+  it('names the cause for each address of a host that cannot be reached', async () => {
+    const cause = new AggregateError([new Error('connect ETIMEDOUT'), new Error('connect ENETUNREACH')]);
+    vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed', { cause }));
+    await expect(obtainFile(pin, options)).rejects.toThrow('(connect ETIMEDOUT; connect ENETUNREACH)');
   });
 
   it('leaves no partial file', async () => {

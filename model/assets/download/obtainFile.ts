@@ -96,8 +96,9 @@ function computeSha256(content: Uint8Array): string {
   return createHash('sha256').update(content).digest('hex');
 }
 
-/** `fetch` reports only "fetch failed"; the reason is in `cause`. */
+/** `fetch` reports only "fetch failed"; the reason is in `cause`, once for each address of the host. */
 function describeError(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
   if (!(error instanceof Error)) return String(error);
   return error.cause ? `${error.message} (${describeError(error.cause)})` : error.message;
 }
