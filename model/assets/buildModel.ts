@@ -1,10 +1,15 @@
-import { readFile } from 'node:fs/promises';
-import { rewriteModel } from '../graph/rewriteModel';
 import { BUNDLED_MODEL_PATH } from './paths';
 import { obtainPinnedFile, STOCK_MODEL_FILE } from './pinnedFiles';
 import type { OutputFiles } from './runStep';
+import { createWorkerPool } from './workerPool';
 
+/** Rewrites the model in a worker, because the rewrite would block the other steps' event loop. */
 export async function buildModel(): Promise<OutputFiles> {
-  const stockModel = await readFile(await obtainPinnedFile(STOCK_MODEL_FILE));
-  return new Map([[BUNDLED_MODEL_PATH, await rewriteModel(stockModel)]]);
+  const stockModelPath = await obtainPinnedFile(STOCK_MODEL_FILE);
+  const pool = createWorkerPool<string, Uint8Array>(new URL('./modelWorker.ts', import.meta.url));
+  try {
+    return new Map([[BUNDLED_MODEL_PATH, await pool.run(stockModelPath)]]);
+  } finally {
+    await pool.destroy();
+  }
 }

@@ -9,6 +9,8 @@ export type OutputFiles = ReadonlyMap<string, string | Uint8Array>;
 
 export interface BuildStep {
   readonly name: string;
+  /** Steps whose output this one reads. */
+  readonly dependencyNames?: readonly string[];
   /** Files and directories that decide the output, the step's own source included. Relative to the root. */
   readonly inputPaths: readonly string[];
   readonly build: () => Promise<OutputFiles>;

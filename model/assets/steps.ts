@@ -3,7 +3,7 @@ import type { BuildStep } from './runStep';
 
 const SHARED_SOURCES = ['model/assets/paths.ts', 'model/assets/tables.ts'];
 
-/** The steps in dependency order. Each is imported only when it runs, so a run with no work loads no library. */
+/** Each step is imported only when it runs, so a run with no work loads no library. */
 export const BUILD_STEPS: readonly BuildStep[] = [
   {
     name: 'catalogue',
@@ -28,6 +28,7 @@ export const BUILD_STEPS: readonly BuildStep[] = [
     inputPaths: [
       ...SHARED_SOURCES,
       'model/assets/buildModel.ts',
+      'model/assets/modelWorker.ts',
       'model/graph',
       'model/runtime',
       'model/audio/synthesis.ts',
@@ -39,12 +40,14 @@ export const BUILD_STEPS: readonly BuildStep[] = [
   },
   {
     name: 'fonts',
+    dependencyNames: ['catalogue'],
     inputPaths: [
       ...SHARED_SOURCES,
       'model/assets/fonts',
       'model/package.json',
       'data/source-works.csv',
       CATALOGUE_PATH,
+      'mobile/app/domain/species.ts',
       'mobile/app/locales/zh',
       'mobile/app/locales/ja',
     ],

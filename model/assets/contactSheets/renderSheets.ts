@@ -12,7 +12,7 @@ const CELL_SIDE = 180;
 const CAPTION_HEIGHT = 14;
 const IMAGE_SIDE = CELL_SIDE - CAPTION_HEIGHT - 4;
 /** The dark palette's paper, on which leftover halo and lost white plumage both show. */
-const GROUND_COLOUR = '#d6cfc3';
+const BACKGROUND_COLOUR = '#d6cfc3';
 
 export async function readBundledImages(): Promise<IllustrationRecord[]> {
   return JSON.parse(await readFile(ILLUSTRATION_INDEX_PATH, 'utf8')) as IllustrationRecord[];
@@ -63,7 +63,7 @@ async function renderSheet(cells: readonly Cell[]): Promise<Buffer> {
   }
 
   const svg = `<svg width="${size.width}" height="${size.height}" font-family="sans-serif" font-size="10" text-anchor="middle">
-    <rect width="100%" height="100%" fill="${GROUND_COLOUR}"/>${shapes.join('')}
+    <rect width="100%" height="100%" fill="${BACKGROUND_COLOUR}"/>${shapes.join('')}
   </svg>`;
   return sharp(Buffer.from(svg)).composite(overlays).jpeg({ quality: 92 }).toBuffer();
 }

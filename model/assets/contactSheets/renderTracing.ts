@@ -2,17 +2,19 @@ import sharp from 'sharp';
 import { createThumbnail } from '../illustrations/createThumbnail';
 import { formatSvgPoints } from '../illustrations/geometry';
 import { BIRD_SIDE, isolateBird } from '../illustrations/isolateBird';
-import type { Plate } from '../illustrations/plates';
+import { obtainCutOutFile, type Plate } from '../illustrations/plates';
 import { readCutOut } from '../illustrations/readCutOut';
-import { obtainPinnedFile } from '../pinnedFiles';
 
 const GRID_SPACING = 100;
 
 /** Draws the plate's tracing and a pixel grid over its cut-out, beside the thumbnail that results. */
 export async function renderTracing(plate: Plate): Promise<Buffer> {
-  const cutOutPath = await obtainPinnedFile(`fugleramme/${plate.file}`);
+  const cutOutPath = await obtainCutOutFile(plate);
   const { width, height } = await sharp(cutOutPath).metadata();
-  const thumbnail = await createThumbnail(await isolateBird(plate, await readCutOut(plate)), plate.rotation);
+  const thumbnail = await createThumbnail(
+    await isolateBird(plate, await readCutOut(cutOutPath)),
+    plate.rotation,
+  );
 
   const grid = Array.from({ length: Math.max(width, height) / GRID_SPACING }, (_, index) => {
     const offset = index * GRID_SPACING;

@@ -4,7 +4,7 @@ import { readBitmap, type Bitmap } from './bitmap';
 import { formatSvgPoints, type Point, type Size } from './geometry';
 import { computeDistances, computeSignedDistances, createMask, selectRegions } from './masks';
 import { computeOpacities } from './opacities';
-import { erasePaper, MAX_PAPER_INK, measureInk } from './paper';
+import { erasePaper, MAX_PAPER_INK, measureInk, OPAQUE_ALPHA } from './paper';
 import { SNAP_DISTANCE, snapOutline } from './snapOutline';
 
 export interface Tracing {
@@ -18,6 +18,10 @@ export interface Tracing {
 const DARK_INK = 90;
 /** The usual error of a traced outline, in pixels. */
 const OUTLINE_TOLERANCE = 4;
+/** Near the body, paper-coloured pixels within this distance of a stroke are kept as a thigh. */
+const THIGH_RADIUS = 2;
+/** Alpha above which an anti-aliased pixel belongs to a rasterised shape. */
+const SHAPE_ALPHA_THRESHOLD = 100;
 
 /** Erases everything but the traced bird from `bitmap`, in place. */
 export async function eraseScenery(bitmap: Bitmap, tracing: Tracing): Promise<void> {
@@ -28,7 +32,7 @@ export async function eraseScenery(bitmap: Bitmap, tracing: Tracing): Promise<vo
   const paperMask = findPaperAroundBird(bitmap, ink, depths);
   // A white thigh has the paper's colour. Without it, the leg would hang apart from the body.
   for (let index = 0; index < ink.length; index++) {
-    if (strokeDistances[index] < 2 && depths[index] > -SNAP_DISTANCE) paperMask[index] = 0;
+    if (strokeDistances[index] < THIGH_RADIUS && depths[index] > -SNAP_DISTANCE) paperMask[index] = 0;
   }
   const snappedMask = snapOutline(bitmap, depths, paperMask);
   const bodyMask = selectRegions(snappedMask, outlineMask, 1, bitmap);
@@ -45,7 +49,7 @@ async function rasteriseTracing(
   async function rasteriseShapes(shapes: string): Promise<Uint8Array> {
     const svg = `<svg width="${size.width}" height="${size.height}">${shapes}</svg>`;
     const { pixels } = await readBitmap(sharp(Buffer.from(svg)));
-    return createMask(size, (index) => pixels[index * 4 + 3] > 100);
+    return createMask(size, (index) => pixels[index * 4 + 3] > SHAPE_ALPHA_THRESHOLD);
   }
   const polylines = strokes.map((stroke) => {
     const isClosed = isDeepStrictEqual(stroke[0], stroke.at(-1));
@@ -74,7 +78,7 @@ function findPaperAroundBird(bitmap: Bitmap, ink: Uint8Array, depths: Float32Arr
     bitmap,
     (index) =>
       filled[index] === 1 &&
-      bitmap.pixels[index * 4 + 3] > 250 &&
+      bitmap.pixels[index * 4 + 3] > OPAQUE_ALPHA &&
       depths[index] > OUTLINE_TOLERANCE &&
       depths[index] + darkInkDistances[index] > 2 * SNAP_DISTANCE,
   );

@@ -32,10 +32,10 @@ export function expandRectangle(rectangle: Rectangle, margin: number, imageSize:
 
 /** Returns `point` as fractions of `rectangle`'s width and height, clamped to it, with three decimals. */
 export function convertToFractions(point: Point, rectangle: Rectangle): Point {
-  const round = (fraction: number): number => Number(Math.min(1, Math.max(0, fraction)).toFixed(3));
+  const roundFraction = (fraction: number): number => Number(Math.min(1, Math.max(0, fraction)).toFixed(3));
   return {
-    x: round((point.x - rectangle.left) / rectangle.width),
-    y: round((point.y - rectangle.top) / rectangle.height),
+    x: roundFraction((point.x - rectangle.left) / rectangle.width),
+    y: roundFraction((point.y - rectangle.top) / rectangle.height),
   };
 }
 

@@ -10,6 +10,7 @@ export const BIRD_SIDE = 400;
 const WORKING_MARGIN = 0.045;
 /** Transparent pixels added on each side, because the mask operations skip an image's outermost pixels. */
 const PADDING = 2;
+const COVERING_ALPHA_THRESHOLD = 240;
 
 export interface IsolatedBird extends Bitmap {
   /** The plate's anchor, in pixels of this bitmap. */
@@ -20,7 +21,7 @@ export interface IsolatedBird extends Bitmap {
   readonly coversPixel: (x: number, y: number) => boolean;
 }
 
-/** Returns the main bird of `cutOut` alone, on a transparent ground. */
+/** Returns the main bird of `cutOut` alone, on a transparent background. */
 export async function isolateBird(plate: Plate, cutOut: CutOut): Promise<IsolatedBird> {
   const scalePoint = ({ x, y }: Point): Point => ({ x: x * cutOut.scale, y: y * cutOut.scale });
   const bounds = computeBounds([...plate.outline, ...plate.strokes.flat()].map(scalePoint));
@@ -46,7 +47,7 @@ export async function isolateBird(plate: Plate, cutOut: CutOut): Promise<Isolate
   });
 
   const { pixels, width } = bitmap;
-  const isOpaque = (index: number): boolean => pixels[index * 4 + 3] > 240;
+  const isOpaque = (index: number): boolean => pixels[index * 4 + 3] > COVERING_ALPHA_THRESHOLD;
   function coversPixel(x: number, y: number): boolean {
     const index = Math.floor(convertY(y)) * width + Math.floor(convertX(x));
     return isOpaque(index - 1) && isOpaque(index + 1) && isOpaque(index - width) && isOpaque(index + width);

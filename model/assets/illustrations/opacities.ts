@@ -17,12 +17,15 @@ export interface Segmentation {
 const STROKE_CORE_RADIUS = 1.5;
 /** Half the width of a thick leg. What lies further from a stroke fades out by twice this distance. */
 const STROKE_RADIUS = 4;
-/** Contrast with the ground that a pixel needs to be kept, for each pixel of its distance from the stroke. */
+/** Contrast with the background that a pixel needs to be kept, for each pixel of its distance from the stroke. */
 const CONTRAST_PER_PIXEL = 5;
 /** Further contrast at which it is opaque. */
 const CONTRAST_RAMP = 22;
-const GROUND_SAMPLE_RADIUS = 12;
-const GROUND_SAMPLE_STEP = 3;
+const BACKGROUND_SAMPLE_RADIUS = 12;
+const BACKGROUND_SAMPLE_STEP = 3;
+/** Fractions of body pixels in a 3 × 3 neighbourhood at which its centre is transparent and opaque. */
+const TRANSPARENT_BODY_FRACTION = 0.2;
+const OPAQUE_BODY_FRACTION = 0.9;
 
 /** Returns how much of each pixel belongs to the bird, 0 to 1. */
 export function computeOpacities(segmentation: Segmentation): Float32Array {
@@ -48,7 +51,7 @@ function computeBodyOpacity({ bitmap, bodyMask, paperMask, depths }: Segmentatio
       else if (!paperMask[neighbour]) sceneryCount += 1;
     }
   }
-  return computeRamp(0.2, 0.9, bodyCount / (bodyCount + sceneryCount));
+  return computeRamp(TRANSPARENT_BODY_FRACTION, OPAQUE_BODY_FRACTION, bodyCount / (bodyCount + sceneryCount));
 }
 
 function computeStrokeOpacity(segmentation: Segmentation, index: number): number {
@@ -66,7 +69,7 @@ function computeStrokeOpacity(segmentation: Segmentation, index: number): number
   );
 }
 
-/** Returns the largest difference of a channel of the pixel at `index` from the mean of the ground around it. */
+/** Returns the largest difference of a channel of the pixel at `index` from the mean of the background around it. */
 function measureContrast(
   { bitmap, bodyMask, paperMask, strokeDistances }: Segmentation,
   index: number,
@@ -74,16 +77,16 @@ function measureContrast(
   const { pixels, width, height } = bitmap;
   const centreX = index % width;
   const centreY = Math.floor(index / width);
-  const left = Math.max(0, centreX - GROUND_SAMPLE_RADIUS);
-  const top = Math.max(0, centreY - GROUND_SAMPLE_RADIUS);
-  const right = Math.min(width - 1, centreX + GROUND_SAMPLE_RADIUS);
-  const bottom = Math.min(height - 1, centreY + GROUND_SAMPLE_RADIUS);
+  const left = Math.max(0, centreX - BACKGROUND_SAMPLE_RADIUS);
+  const top = Math.max(0, centreY - BACKGROUND_SAMPLE_RADIUS);
+  const right = Math.min(width - 1, centreX + BACKGROUND_SAMPLE_RADIUS);
+  const bottom = Math.min(height - 1, centreY + BACKGROUND_SAMPLE_RADIUS);
 
-  // One sample of paper keeps the mean defined where the bird hides all the ground.
+  // One sample of paper keeps the mean defined where the bird hides all the background.
   const sums = [...APP_PAPER];
   let sampleCount = 1;
-  for (let y = top; y <= bottom; y += GROUND_SAMPLE_STEP) {
-    for (let x = left; x <= right; x += GROUND_SAMPLE_STEP) {
+  for (let y = top; y <= bottom; y += BACKGROUND_SAMPLE_STEP) {
+    for (let x = left; x <= right; x += BACKGROUND_SAMPLE_STEP) {
       const sample = y * width + x;
       if (bodyMask[sample] || strokeDistances[sample] <= STROKE_RADIUS + 1) continue;
       sampleCount += 1;

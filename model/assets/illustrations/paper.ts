@@ -4,7 +4,7 @@ import { selectRegions } from './masks';
 
 type Colour = readonly [red: number, green: number, blue: number];
 
-/** The ground on which the app shows illustrations, #f0ece6. */
+/** The background on which the app shows illustrations, #f0ece6. */
 export const APP_PAPER: Colour = [240, 236, 230];
 
 /** The most ink that a pixel of the halo has. */
@@ -20,22 +20,29 @@ const OPAQUE_EDGE_INK = 110;
 const EDGE_ALPHA_LEVELS = 3;
 /** Below this alpha a pixel belongs to the halo's feathered rim, whose colour is unreliable. */
 const MIN_SOLID_ALPHA = 200;
+/** Resampling leaves an opaque pixel slightly below 255. */
+export const OPAQUE_ALPHA = 250;
+const SAMPLED_ROW_STEP = 4;
+/** A sample whose green is no higher is ink that reaches the edge of the cut-out. */
+const MAX_INK_GREEN = 200;
+/** With no more than this fraction of light samples, a cut-out has no halo to measure. */
+const MIN_HALO_FRACTION = 1 / 4;
 
-/** Returns the median colour of the halo, sampled at the first solid pixel from each end of each row. */
+/** Returns the median colour of the halo, sampled at the first opaque pixel from each end of each row. */
 function estimatePaperColour({ pixels, width, height }: Bitmap): Colour {
   const offsets: number[] = [];
-  for (let y = 0; y < height; y += 4) {
+  for (let y = 0; y < height; y += SAMPLED_ROW_STEP) {
     for (const [startX, step] of [
       [0, 1],
       [width - 1, -1],
     ]) {
       let x = startX;
-      while (x >= 0 && x < width && pixels[(y * width + x) * 4 + 3] < 250) x += step;
+      while (x >= 0 && x < width && pixels[(y * width + x) * 4 + 3] < OPAQUE_ALPHA) x += step;
       if (x >= 0 && x < width) offsets.push((y * width + x) * 4);
     }
   }
-  const lightOffsets = offsets.filter((offset) => pixels[offset + 1] > 200);
-  if (lightOffsets.length <= offsets.length / 4) return APP_PAPER;
+  const lightOffsets = offsets.filter((offset) => pixels[offset + 1] > MAX_INK_GREEN);
+  if (lightOffsets.length <= offsets.length * MIN_HALO_FRACTION) return APP_PAPER;
   const findMedian = (channel: number): number =>
     Uint8Array.from(lightOffsets, (offset) => pixels[offset + channel]).sort()[lightOffsets.length >> 1];
   return [findMedian(0), findMedian(1), findMedian(2)];
@@ -93,7 +100,7 @@ export function findBlankPaper(bitmap: Bitmap, ink: Uint8Array): Uint8Array {
 
 /**
  * Makes the pixels of `paperMask` transparent, in place. The paper is also unmixed from the pixels beside them,
- * which therefore look the same on the app's paper and leave no light fringe on a dark ground.
+ * which therefore look the same on the app's paper and leave no light fringe on a dark background.
  */
 export function erasePaper({ pixels, width, height }: Bitmap, ink: Uint8Array, paperMask: Uint8Array): void {
   for (let y = 0; y < height; y++) {

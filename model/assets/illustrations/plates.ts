@@ -36,6 +36,10 @@ const tracingSchema = z.object({
     .pipe(z.array(pointsSchema)),
 });
 
+export function obtainCutOutFile(plate: Plate): Promise<string> {
+  return obtainPinnedFile(`fugleramme/${plate.file}`);
+}
+
 export async function readPlates(): Promise<Plate[]> {
   const manifestText = await readFile(await obtainPinnedFile('fugleramme/manifest.json'), 'utf8');
   const manifest = manifestSchema.parse(JSON.parse(manifestText));

@@ -1,8 +1,6 @@
 import sharp from 'sharp';
-import { obtainPinnedFile } from '../pinnedFiles';
 import { readBitmap, type Bitmap } from './bitmap';
 import { balancePaper } from './paper';
-import type { Plate } from './plates';
 
 export const DETAIL_MAX_SIDE = 1000;
 
@@ -11,9 +9,9 @@ export interface CutOut extends Bitmap {
   readonly scale: number;
 }
 
-/** Decodes the plate's cut-out at detail size, white-balanced to the app's paper. */
-export async function readCutOut(plate: Plate): Promise<CutOut> {
-  const image = sharp(await obtainPinnedFile(`fugleramme/${plate.file}`));
+/** Decodes a cut-out at detail size, white-balanced to the app's paper. */
+export async function readCutOut(cutOutPath: string): Promise<CutOut> {
+  const image = sharp(cutOutPath);
   const { width: sourceWidth } = await image.metadata();
   const bitmap = await readBitmap(
     image.resize(DETAIL_MAX_SIDE, DETAIL_MAX_SIDE, { fit: 'inside', withoutEnlargement: true }),

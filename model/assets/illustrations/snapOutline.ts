@@ -93,6 +93,8 @@ function solveMinimumCut(
 }
 
 const COLOUR_BIN_COUNT = 16 ** 3;
+/** Additive smoothing, which keeps the affinity of a rare colour near 0. */
+const COLOUR_PSEUDOCOUNT = 4;
 
 function getColourBin({ pixels }: Bitmap, index: number): number {
   return ((pixels[index * 4] >> 4) << 8) | ((pixels[index * 4 + 1] >> 4) << 4) | (pixels[index * 4 + 2] >> 4);
@@ -108,7 +110,8 @@ function computeColourAffinities(bitmap: Bitmap, depths: Float32Array, paperMask
     if (depths[index] < -SNAP_DISTANCE / 2) sceneryCounts[getColourBin(bitmap, index)] += 1;
   }
   return birdCounts.map(
-    (birdCount, bin) => (birdCount - sceneryCounts[bin]) / (birdCount + sceneryCounts[bin] + 4),
+    (birdCount, bin) =>
+      (birdCount - sceneryCounts[bin]) / (birdCount + sceneryCounts[bin] + COLOUR_PSEUDOCOUNT),
   );
 }
 
