@@ -34,28 +34,28 @@ function getOfferedNames() {
 }
 
 describe('selecting cards', () => {
-  it('explains how to unlock a card when there is none', async () => {
+  test('explains how to unlock a card when there is none', async () => {
     await community.launchAsViewer({ ...getComposeOptions(), cards: [] });
     expect(screen.getByText(compose.noCardsMessage)).toBeVisible();
   });
 
-  it('offers unlocked cards only', async () => {
+  test('offers unlocked cards only', async () => {
     await community.launchAsViewer(getComposeOptions());
     expect(getOfferedNames().sort()).toEqual(['普通翠鸟', '白头鹎']);
   });
 
-  it('ignores a requested card that is locked', async () => {
+  test('ignores a requested card that is locked', async () => {
     await community.launchAsViewer(getComposeOptions([WHITE_EYE.id]));
     expect(screen.getByText('已选 0 / 30')).toBeVisible();
   });
 
-  it.each(['翠鸟', 'cuiniao', 'かわせみ', 'Alcedo'])('finds a card by %s', async (query) => {
+  test.each(['翠鸟', 'cuiniao', 'かわせみ', 'Alcedo'])('finds a card by %s', async (query) => {
     await community.launchAsViewer(getComposeOptions());
     await typeText(compose.search, query);
     expect(getOfferedNames()).toEqual(['普通翠鸟']);
   });
 
-  it('blocks a 31st card until another is deselected', async () => {
+  test('blocks a 31st card until another is deselected', async () => {
     const speciesIds = NUMBERED_SPECIES.slice(0, 31).map((species) => species.id);
     await community.launchAsViewer({
       ...getComposeOptions(speciesIds.slice(0, 30)),
@@ -67,7 +67,7 @@ describe('selecting cards', () => {
     expect(screen.getByLabelText('鸟30')).toBeEnabled();
   });
 
-  it('takes a guest to Account and back with the requested card', async () => {
+  test('takes a guest to Account and back with the requested card', async () => {
     await community.launchAsGuest(getComposeOptions([BULBUL.id]));
     await signIn('viewer');
     expect(screen.getByText(compose.previewTitle)).toBeVisible();
@@ -78,20 +78,20 @@ describe('selecting cards', () => {
 describe('with one card selected', () => {
   beforeEach(() => community.launchAsViewer(getComposeOptions([BULBUL.id])));
 
-  it('keeps the text input uncontrolled and without maxLength', async () => {
+  test('keeps the text input uncontrolled and without maxLength', async () => {
     await typePublicText('bai tou');
     const { value, defaultValue, maxLength } = screen.getByLabelText(compose.publicText).props;
     expect({ value, defaultValue, maxLength }).toEqual({ defaultValue: '' });
   });
 
-  it('counts and accepts 500 code points', async () => {
+  test('counts and accepts 500 code points', async () => {
     await typePublicText('🐦'.repeat(500));
     expect(screen.getByText('500 / 500')).toBeVisible();
     await submitShare();
     expect(screen.getByText(compose.pendingMessage)).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['blank text', ' \n\u3000', zh.account.issues.public_text_required],
     ['501 characters', '鸟'.repeat(501), '最多 500 个字，请删减一些'],
     ['a bidi override', 'a\u202eb', zh.account.issues.public_text_characters],
@@ -102,7 +102,7 @@ describe('with one card selected', () => {
     expect(screen.queryByText(compose.acceptRules)).toBeNull();
   });
 
-  it('sends what the preview shows and nothing else', async () => {
+  test('sends what the preview shows and nothing else', async () => {
     await typePublicText('  早上好\n');
     for (const text of ['白头鹎', 'Pycnonotus sinensis', '早上好'])
       expect(screen.getByText(text)).toBeVisible();
@@ -112,21 +112,21 @@ describe('with one card selected', () => {
     ]);
   });
 
-  it('shows the rules on nest sites and playing calls', async () => {
+  test('shows the rules on nest sites and playing calls', async () => {
     await typePublicText('早');
     await pressButton(compose.reviewRules);
     expect(screen.getByText('不公开巢址和珍稀鸟类的位置')).toBeOnTheScreen();
     expect(screen.getByText(/不播放鸟鸣/)).toBeOnTheScreen();
   });
 
-  it('sends one request on a double tap', async () => {
+  test('sends one request on a double tap', async () => {
     await typePublicText('早');
     await acceptRules();
     await doublePressButton(compose.submit);
     expect(getSentBodies()).toHaveLength(1);
   });
 
-  it('requires the rules checkbox again for the next share', async () => {
+  test('requires the rules checkbox again for the next share', async () => {
     await typePublicText('早');
     await submitShare();
     await community.restartApp(getComposeOptions([BULBUL.id]));
@@ -135,14 +135,14 @@ describe('with one card selected', () => {
     expect(screen.getByRole('button', { name: compose.submit })).toBeDisabled();
   });
 
-  it('lists the submitted share as pending in My Shares', async () => {
+  test('lists the submitted share as pending in My Shares', async () => {
     await typePublicText('早');
     await submitShare();
     await pressButton(compose.openMyShares);
     expect(screen.getByText(zh.account.myShares.statusNotes.pending)).toBeVisible();
   });
 
-  it('creates no duplicate when retried after a timeout whose request succeeded', async () => {
+  test('creates no duplicate when retried after a timeout whose request succeeded', async () => {
     community.server.injectFault('POST /shares', { failure: 'timeout', isApplied: true });
     await typePublicText('早');
     await submitShare();
@@ -150,9 +150,16 @@ describe('with one card selected', () => {
     expect(screen.getByText(compose.pendingMessage)).toBeVisible();
     expect(community.server.store.listOwnShares(community.viewer.member.id).shares).toHaveLength(1);
   });
+
+  test('does not call a repeated share pending when the first one is approved', async () => {
+    community.server.createShare(community.viewer, { publicText: '早', birds: [BULBUL] });
+    await typePublicText('早');
+    await submitShare();
+    expect(screen.getByText(compose.approvedMessage)).toBeVisible();
+  });
 });
 
-it("sends the scientific name for a bird that has no name in the member's language", async () => {
+test("sends the scientific name for a bird that has no name in the member's language", async () => {
   const { id, scientificName } = ALPINE_LEAF_WARBLER;
   await community.launchAsViewer({
     ...getComposeOptions([id]),

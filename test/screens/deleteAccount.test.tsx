@@ -29,45 +29,45 @@ function expectAccountKept() {
   expect(community.server.store.hasMember(community.viewer.member.id)).toBe(true);
 }
 
-it('says what will and will not be affected', () => {
+test('says what will and will not be affected', () => {
   expect(screen.getByText(deleteAccount.erasesContent)).toBeVisible();
   expect(screen.getByText(zh.account.consequences.localGarden)).toBeVisible();
 });
 
-it("is disabled unless the member's own username is typed", async () => {
+test("is disabled unless the member's own username is typed", async () => {
   await typeText(deleteAccount.confirmLabel, 'author');
   expect(screen.getByRole('button', { name: deleteAccount.confirm })).toBeDisabled();
 });
 
-it('accepts the username in capitals and full-width letters', async () => {
+test('accepts the username in capitals and full-width letters', async () => {
   await typeText(deleteAccount.confirmLabel, ' Ｖｉｅｗｅｒ ');
   expect(screen.getByRole('button', { name: deleteAccount.confirm })).toBeEnabled();
 });
 
-it('deletes the account and leaves nothing on the device', async () => {
+test('deletes the account and leaves nothing on the device', async () => {
   await pressButton(deleteAccount.confirm);
   expectAccountDeleted();
 });
 
-it('sends one request on a double tap', async () => {
+test('sends one request on a double tap', async () => {
   await doublePressButton(deleteAccount.confirm);
   expect(community.getRequests(ROUTE)).toHaveLength(1);
 });
 
-it.each([504, 'timeout'] as const)('confirms a deletion that was applied despite a %s', async (failure) => {
+test.each([504, 'timeout'] as const)('confirms a deletion that was applied despite a %s', async (failure) => {
   community.server.injectFault(ROUTE, { failure, isApplied: true });
   await pressButton(deleteAccount.confirm);
   expectAccountDeleted();
 });
 
-it.each([500, 'timeout'] as const)('stays signed in after a %s that changed nothing', async (failure) => {
+test.each([500, 'timeout'] as const)('stays signed in after a %s that changed nothing', async (failure) => {
   community.server.injectFault(ROUTE, { failure });
   await pressButton(deleteAccount.confirm);
   expect(screen.getByRole('alert')).toHaveTextContent(deleteAccount.unconfirmed);
   expectAccountKept();
 });
 
-it('says that nothing changed when offline', async () => {
+test('says that nothing was sent when offline', async () => {
   await community.setOnline(false);
   await pressButton(deleteAccount.confirm);
   expect(screen.getByRole('alert')).toHaveTextContent(zh.account.errors.offline);
@@ -75,21 +75,21 @@ it('says that nothing changed when offline', async () => {
   expectAccountKept();
 });
 
-it('does not take an expired token for a deletion', async () => {
+test('does not take an expired token for a deletion', async () => {
   community.server.store.revokeToken(community.viewer.token);
   await pressButton(deleteAccount.confirm);
   expect(screen.getByText(sessionEnd.expired)).toBeVisible();
   expectAccountKept();
 });
 
-it('completes at the next launch when the app was closed before the response', async () => {
+test('completes at the next launch when the app was closed before the response', async () => {
   community.holdResponse(ROUTE);
   await pressButton(deleteAccount.confirm);
   await community.restartApp();
   expectAccountDeleted();
 });
 
-it('succeeds when a second device has already deleted the account', async () => {
+test('succeeds when a second device has already deleted the account', async () => {
   community.server.store.deleteMember(community.viewer.member.id);
   await pressButton(deleteAccount.confirm);
   expectAccountDeleted();
@@ -102,16 +102,16 @@ describe('when neither the deletion nor its check is answered', () => {
     await pressButton(deleteAccount.confirm);
   });
 
-  it('says that the outcome is unknown', () => {
+  test('says that the outcome is unknown', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(deleteAccount.unconfirmed);
   });
 
-  it('learns the outcome from a retry', async () => {
+  test('learns the outcome from a retry', async () => {
     await pressButton(deleteAccount.confirm);
     expectAccountDeleted();
   });
 
-  it('learns the outcome on reconnection', async () => {
+  test('learns the outcome on reconnection', async () => {
     await community.setOnline(false);
     await community.setOnline(true);
     expectAccountDeleted();

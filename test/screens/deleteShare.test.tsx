@@ -40,25 +40,25 @@ describe('from My Shares', () => {
     expect(screen.queryByText(deleteShare.done)).toBeNull();
   }
 
-  it('says what will and will not be affected', () => {
+  test('says what will and will not be affected', () => {
     expect(screen.getByText(deleteShare.updatesGarden)).toBeOnTheScreen();
     expect(screen.getByText(zh.account.consequences.localGarden)).toBeOnTheScreen();
   });
 
-  it('removes the share from every list and cached page without waiting for a refetch', async () => {
+  test('removes the share from every list and cached page without waiting for a refetch', async () => {
     community.holdResponse(LIST_ROUTE);
     await pressButton(zh.common.delete);
     expect(screen.queryByText(TEXT, { includeHiddenElements: true })).toBeNull();
     expect(community.readDeviceStorage()).not.toContain(TEXT);
   });
 
-  it('stays deleted after an offline restart', async () => {
+  test('stays deleted after an offline restart', async () => {
     await pressButton(zh.common.delete);
     await community.restartApp({ isOnline: false });
     expect(screen.getByText(zh.plaza.feed.emptyTitle)).toBeVisible();
   });
 
-  it('ignores a list response from before the deletion', async () => {
+  test('ignores a list response from before the deletion', async () => {
     const releaseResponse = community.holdResponse(LIST_ROUTE);
     await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
     await pressButton(zh.common.delete);
@@ -66,32 +66,35 @@ describe('from My Shares', () => {
     expect(screen.getByText(zh.account.myShares.emptyTitle)).toBeVisible();
   });
 
-  it('sends one request on a double tap', async () => {
+  test('sends one request on a double tap', async () => {
     await doublePressButton(zh.common.delete);
     expect(community.getRequests(ROUTE)).toHaveLength(1);
   });
 
-  it('succeeds when a second device has already deleted the share', async () => {
+  test('succeeds when a second device has already deleted the share', async () => {
     community.server.store.deleteShare(community.viewer.member.id, shareId);
     await pressButton(zh.common.delete);
     expect(screen.getByText(deleteShare.done)).toBeVisible();
   });
 
-  it.each([504, 'timeout'] as const)('confirms a deletion that was applied despite a %s', async (failure) => {
-    community.server.injectFault(ROUTE, { failure, isApplied: true });
-    await pressButton(zh.common.delete);
-    expect(screen.getByText(deleteShare.done)).toBeVisible();
-    expect(community.readDeviceStorage()).not.toContain(TEXT);
-  });
+  test.each([504, 'timeout'] as const)(
+    'confirms a deletion that was applied despite a %s',
+    async (failure) => {
+      community.server.injectFault(ROUTE, { failure, isApplied: true });
+      await pressButton(zh.common.delete);
+      expect(screen.getByText(deleteShare.done)).toBeVisible();
+      expect(community.readDeviceStorage()).not.toContain(TEXT);
+    },
+  );
 
-  it.each([500, 'timeout'] as const)('keeps the share after a %s that changed nothing', async (failure) => {
+  test.each([500, 'timeout'] as const)('keeps the share after a %s that changed nothing', async (failure) => {
     community.server.injectFault(ROUTE, { failure });
     await pressButton(zh.common.delete);
     expect(screen.getByRole('alert')).toHaveTextContent(deleteShare.unconfirmed);
     await expectShareKept();
   });
 
-  it('claims no deletion until a retry can confirm it', async () => {
+  test('claims no deletion until a retry can confirm it', async () => {
     community.server.injectFault(ROUTE, { failure: 'timeout', isApplied: true });
     community.server.injectFault(LIST_ROUTE, { failure: 'timeout' });
     await pressButton(zh.common.delete);
@@ -100,7 +103,7 @@ describe('from My Shares', () => {
     expect(screen.getByText(deleteShare.done)).toBeVisible();
   });
 
-  it('refetches the feed after a deletion that could not be confirmed', async () => {
+  test('refetches the feed after a deletion that could not be confirmed', async () => {
     community.server.injectFault(ROUTE, { failure: 'timeout', isApplied: true });
     community.server.injectFault(LIST_ROUTE, { failure: 'timeout' });
     await pressButton(zh.common.delete);
@@ -110,7 +113,7 @@ describe('from My Shares', () => {
     expect(screen.getByText(zh.plaza.feed.emptyTitle)).toBeVisible();
   });
 
-  it('says that nothing changed when offline', async () => {
+  test('says that nothing was sent when offline', async () => {
     await community.setOnline(false);
     await pressButton(zh.common.delete);
     expect(screen.getByRole('alert')).toHaveTextContent(zh.account.errors.offline);
@@ -118,7 +121,7 @@ describe('from My Shares', () => {
     await expectShareKept();
   });
 
-  it('asks for a new sign-in after a 401', async () => {
+  test('asks for a new sign-in after a 401', async () => {
     community.server.store.revokeToken(community.viewer.token);
     await pressButton(zh.common.delete);
     expect(screen.getByText(zh.account.sessionEnd.expired)).toBeVisible();
@@ -127,7 +130,7 @@ describe('from My Shares', () => {
 });
 
 describe('from the feed', () => {
-  it('is not undone by a like that was in flight', async () => {
+  test('is not undone by a like that was in flight', async () => {
     const releaseResponse = community.holdResponse('PUT /shares/:id/like');
     await pressButton(/^点赞/);
     await deleteFromFeed();
@@ -135,7 +138,7 @@ describe('from the feed', () => {
     expect(screen.getByText(zh.plaza.feed.emptyTitle)).toBeVisible();
   });
 
-  it('never shows the cached public garden that held its birds', async () => {
+  test('never shows the cached public garden that held its birds', async () => {
     await pressButton('查看 小满 的公开鸟园');
     expect(screen.getByText(/公开分享了 2 种/)).toBeVisible();
     await goBack();

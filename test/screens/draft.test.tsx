@@ -27,18 +27,18 @@ async function submitWithExpiredToken() {
   await submitShare();
 }
 
-it('survives leaving the screen', async () => {
+test('survives leaving the screen', async () => {
   await goBack();
   await pressButton(zh.plaza.shareBirds);
   expectDraftShown();
 });
 
-it("becomes the input's defaultValue after a font scale change, which resets the native text", () => {
+test("becomes the input's defaultValue after a font scale change, which resets the native text", () => {
   act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.5 } }));
   expect(screen.getByLabelText(compose.publicText)).toHaveProp('defaultValue', TEXT);
 });
 
-it.each([500, 429, 'timeout', 'network'] as const)('survives a %s and a restart', async (failure) => {
+test.each([500, 429, 'timeout', 'network'] as const)('survives a %s and a restart', async (failure) => {
   community.server.injectFault('POST /shares', { failure });
   await submitShare();
   expect(screen.getByRole('alert')).toHaveTextContent(/草稿已保留/);
@@ -46,7 +46,7 @@ it.each([500, 429, 'timeout', 'network'] as const)('survives a %s and a restart'
   expectDraftShown();
 });
 
-it('can be sent by the retry button after being offline', async () => {
+test('can be sent by the retry button after being offline', async () => {
   await community.setOnline(false);
   await submitShare();
   await community.setOnline(true);
@@ -54,12 +54,12 @@ it('can be sent by the retry button after being offline', async () => {
   expect(community.getRequests('POST /shares')).toMatchObject([{ body: { publicText: TEXT } }]);
 });
 
-it('keeps its text when another card is shared', async () => {
+test('keeps its text when another card is shared', async () => {
   await community.restartApp(getComposeOptions([KINGFISHER.id]));
   expectDraftShown(KINGFISHER);
 });
 
-it('survives a 401 and the sign-in that follows', async () => {
+test('survives a 401 and the sign-in that follows', async () => {
   await pressControl('radio', compose.birdsStep);
   await pressControl('checkbox', '普通翠鸟');
   await pressButton(compose.next);
@@ -68,7 +68,7 @@ it('survives a 401 and the sign-in that follows', async () => {
   expectDraftShown(KINGFISHER);
 });
 
-it('does not pass to another member who signs in after a 401', async () => {
+test('does not pass to another member who signs in after a 401', async () => {
   await submitWithExpiredToken();
   await signIn('author');
   expect(screen.getByText('已选 0 / 30')).toBeVisible();
@@ -76,31 +76,31 @@ it('does not pass to another member who signs in after a 401', async () => {
   expect(screen.getByLabelText(compose.publicText)).toHaveDisplayValue('');
 });
 
-it('is removed once the share is submitted', async () => {
+test('is removed once the share is submitted', async () => {
   await submitShare();
   expect(community.readDeviceStorage()).not.toContain(TEXT);
 });
 
-it('is removed by signing out', async () => {
+test('is removed by signing out', async () => {
   await community.restartApp({ routes: [{ name: 'Account' }] });
   await signOut();
   expect(community.readDeviceStorage()).not.toContain(TEXT);
 });
 
-it('is removed when a second device has deleted the account', async () => {
+test('is removed when a second device has deleted the account', async () => {
   community.server.store.deleteMember(community.viewer.member.id);
   await submitShare();
   expect(screen.getByText(zh.account.sessionEnd.accountDeleted)).toBeVisible();
   expect(community.readDeviceStorage()).toBe('[]');
 });
 
-it('warns when the device cannot store it', async () => {
+test('warns when the device cannot store it', async () => {
   jest.spyOn(community.adapters.plainStorage, 'setItem').mockRejectedValue(new Error('Disk is full'));
   await typePublicText('more text');
   expect(screen.getByRole('alert')).toHaveTextContent(compose.draftNotSaved);
 });
 
-it('is cleared from an open form once another tab has submitted it', async () => {
+test('is cleared from an open form once another tab has submitted it', async () => {
   await openTab('garden');
   await pressButton(zh.garden.share.title);
   await pressButton(zh.garden.share.plaza);

@@ -23,19 +23,19 @@ function createTwoPages() {
 }
 
 describe('a guest', () => {
-  it('is invited to sign in', async () => {
+  test('is invited to sign in', async () => {
     await community.launchAsGuest();
     await pressButton(zh.account.signIn);
     expect(screen.getByLabelText(zh.account.fields.password)).toBeVisible();
   });
 
-  it('sends no request by opening the Plaza and Account', async () => {
+  test('sends no request by opening the Plaza and Account', async () => {
     await community.launchAsGuest();
     await pressButton(zh.account.title);
     expect(community.server.requests).toEqual([]);
   });
 
-  it('sees the offline banner before the invitation', async () => {
+  test('sees the offline banner before the invitation', async () => {
     await community.setOnline(false);
     await community.launchAsGuest();
     const texts = screen.getAllByText(new RegExp(`${zh.plaza.offline}|${zh.plaza.invitation.title}`));
@@ -44,7 +44,7 @@ describe('a guest', () => {
 });
 
 describe('content', () => {
-  it('lists shares by approval time, newest first', async () => {
+  test('lists shares by approval time, newest first', async () => {
     const lateApprovalId = createShare('share submitted first', { status: 'pending' });
     createShare('share approved first');
     community.server.store.approveShare(lateApprovalId);
@@ -55,13 +55,13 @@ describe('content', () => {
     ]);
   });
 
-  it("names birds in the viewer's language", async () => {
+  test("names birds in the viewer's language", async () => {
     createShare('早', { birds: [BULBUL] });
     await community.launchAsViewer({ settings: { language: 'ja' } });
     expect(screen.getByRole('button', { name: 'シロガシラ' })).toBeVisible();
   });
 
-  it('names all 30 birds of a share', async () => {
+  test('names all 30 birds of a share', async () => {
     const birds = NUMBERED_SPECIES.slice(0, LIMITS.birdsPerShare);
     createShare('三十种', { birds });
     await community.launchAsViewer();
@@ -70,7 +70,7 @@ describe('content', () => {
     );
   });
 
-  it.each(['<b>bold</b> &amp;', '{{total}}', '$t(common.back)'])(
+  test.each(['<b>bold</b> &amp;', '{{total}}', '$t(common.back)'])(
     'shows the nickname %s as typed',
     async (nickname) => {
       community.server.createShare(community.server.createMember('markup', nickname), { publicText: '早' });
@@ -80,14 +80,14 @@ describe('content', () => {
     },
   );
 
-  it('shows public text as typed, in the system font', async () => {
+  test('shows public text as typed, in the system font', async () => {
     const publicText = '<img src=x>\n👨‍👩‍👧 𠮷';
     createShare(publicText);
     await community.launchAsViewer();
     expect(screen.getByText(publicText)).toHaveStyle({ fontFamily: undefined });
   });
 
-  it('keeps the relative time current', async () => {
+  test('keeps the relative time current', async () => {
     createShare('早');
     await community.launchAsViewer();
     expect(screen.getByText(zh.plaza.time.justNow)).toBeVisible();
@@ -97,24 +97,24 @@ describe('content', () => {
 });
 
 describe('loading', () => {
-  it('shows a placeholder until the first page arrives', async () => {
+  test('shows a placeholder until the first page arrives', async () => {
     community.holdResponse('GET /shares');
     await community.launchAsViewer();
     expect(screen.getByRole('progressbar', { name: zh.common.loading })).toBeVisible();
   });
 
-  it('says when there are no shares', async () => {
+  test('says when there are no shares', async () => {
     await community.launchAsViewer();
     expect(screen.getByText(zh.plaza.feed.emptyTitle)).toBeVisible();
   });
 
-  it('loads the next page near the end of the list', async () => {
+  test('loads the next page near the end of the list', async () => {
     createTwoPages();
     await community.launchAsViewer();
     expect(await screen.findByText('share 0')).toBeVisible();
   });
 
-  it('retries only the page that failed', async () => {
+  test('retries only the page that failed', async () => {
     createTwoPages();
     community.server.injectFault('GET /shares', {});
     community.server.injectFault('GET /shares', { failure: 503 });
@@ -124,7 +124,7 @@ describe('loading', () => {
     expect(community.getRequests('GET /shares')).toHaveLength(3);
   });
 
-  it('shows new shares after a pull to refresh', async () => {
+  test('shows new shares after a pull to refresh', async () => {
     createShare('old');
     await community.launchAsViewer();
     createShare('new');
@@ -132,7 +132,7 @@ describe('loading', () => {
     expect(await screen.findByText('new')).toBeVisible();
   });
 
-  it.each([500, 'timeout', 'network'] as const)('recovers from %s by the retry button', async (failure) => {
+  test.each([500, 'timeout', 'network'] as const)('recovers from %s by the retry button', async (failure) => {
     createShare('早');
     community.server.injectFault('GET /shares', { failure });
     await community.launchAsViewer();
@@ -140,7 +140,7 @@ describe('loading', () => {
     expect(screen.getByText('早')).toBeVisible();
   });
 
-  it('keeps the shares when a refresh fails', async () => {
+  test('keeps the shares when a refresh fails', async () => {
     createShare('早');
     await community.launchAsViewer();
     community.server.injectFault('GET /shares', { failure: 500 });
@@ -151,7 +151,7 @@ describe('loading', () => {
 });
 
 describe('offline', () => {
-  it('shows the banner over the greyed cached page after a restart', async () => {
+  test('shows the banner over the greyed cached page after a restart', async () => {
     createShare('早');
     await community.launchAsViewer();
     await community.restartApp({ isOnline: false });
@@ -159,7 +159,7 @@ describe('offline', () => {
     expect(screen.getByText('早')).toHaveStyle({ color: PALETTES.light.secondaryText });
   });
 
-  it('still has the cached page after a failed refresh', async () => {
+  test('still has the cached page after a failed refresh', async () => {
     createShare('早');
     await community.launchAsViewer();
     community.server.injectFault('GET /shares', { failure: 'network' });
@@ -168,7 +168,7 @@ describe('offline', () => {
     expect(screen.getByText('早')).toBeVisible();
   });
 
-  it('loads the feed on reconnection', async () => {
+  test('loads the feed on reconnection', async () => {
     createShare('早');
     await community.setOnline(false);
     await community.launchAsViewer();

@@ -21,20 +21,20 @@ function getServerLikeCount() {
   return community.server.store.listFeed(community.viewer.member.id).shares[0].likeCount;
 }
 
-it('shows a like before the server answers', async () => {
+test('shows a like before the server answers', async () => {
   community.holdResponse('PUT /shares/:id/like');
   await pressButton(LIKE);
   expect(screen.getByRole('button', { name: UNLIKE })).toBeVisible();
 });
 
-it('removes the like on a second tap', async () => {
+test('removes the like on a second tap', async () => {
   await pressButton(LIKE);
   expect(getServerLikeCount()).toBe(1);
   await pressButton(UNLIKE);
   expect(getServerLikeCount()).toBe(0);
 });
 
-it.each([
+test.each([
   { tapCount: 4, label: LIKE, likeCount: 0 },
   { tapCount: 5, label: UNLIKE, likeCount: 1 },
 ])('agrees with the server after $tapCount rapid taps', async ({ tapCount, label, likeCount }) => {
@@ -46,7 +46,7 @@ it.each([
   expect(community.getRequests('PUT /shares/:id/like')).toHaveLength(1);
 });
 
-it('keeps a like when an older feed response arrives', async () => {
+test('keeps a like when an older feed response arrives', async () => {
   const releaseResponse = community.holdResponse('GET /shares');
   await pressButton(zh.plaza.refresh);
   await pressButton(LIKE);
@@ -54,14 +54,28 @@ it('keeps a like when an older feed response arrives', async () => {
   expect(screen.getByRole('button', { name: UNLIKE })).toBeVisible();
 });
 
-it('undoes a like that fails, and says so', async () => {
-  community.server.injectFault('PUT /shares/:id/like', { failure: 500 });
+test('undoes a like that fails, and says so', async () => {
+  community.server.injectFault('PUT /shares/:id/like', { failure: 429 });
   await pressButton(LIKE);
   expect(screen.getByRole('button', { name: LIKE })).toBeVisible();
   expect(screen.getByRole('alert')).toHaveTextContent(/点赞没有完成/);
 });
 
-it('removes a share that its author deleted before the like', async () => {
+test.each([500, 'timeout'] as const)('undoes a like that is not confirmed after a %s', async (failure) => {
+  community.server.injectFault('PUT /shares/:id/like', { failure });
+  await pressButton(LIKE);
+  expect(screen.getByRole('button', { name: LIKE })).toBeVisible();
+  expect(screen.getByRole('alert')).toHaveTextContent(zh.plaza.feed.likeUnconfirmed);
+});
+
+test('keeps a like whose response was lost', async () => {
+  community.server.injectFault('PUT /shares/:id/like', { failure: 'timeout', isApplied: true });
+  await pressButton(LIKE);
+  expect(screen.getByRole('button', { name: UNLIKE })).toBeVisible();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('removes a share that its author deleted before the like', async () => {
   community.server.store.deleteShare(community.author.member.id, shareId);
   await pressButton(LIKE);
   expect(screen.queryByText('早')).toBeNull();

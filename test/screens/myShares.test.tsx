@@ -13,7 +13,7 @@ beforeEach(() => {
   community = createCommunity();
 });
 
-it.each(['pending', 'approved', 'rejected'] as const)(
+test.each(['pending', 'approved', 'rejected'] as const)(
   'shows the status of a share that is %s',
   async (status) => {
     community.server.createShare(community.viewer, { publicText: '早', status });
@@ -22,7 +22,7 @@ it.each(['pending', 'approved', 'rejected'] as const)(
   },
 );
 
-it("shows the moderator's decision the next time it opens", async () => {
+test("shows the moderator's decision the next time it opens", async () => {
   const shareId = community.server.createShare(community.viewer, { publicText: '早', status: 'pending' });
   await community.launchAsViewer({ routes: ROUTES });
   await goBack();
@@ -31,7 +31,7 @@ it("shows the moderator's decision the next time it opens", async () => {
   expect(screen.getByText(myShares.statuses.approved)).toBeVisible();
 });
 
-it('says that it is offline when it has no cached page', async () => {
+test('says that it is offline when it has no cached page', async () => {
   await community.setOnline(false);
   await community.launchAsViewer({ routes: ROUTES });
   expect(screen.getByText(zh.plaza.offlineState.title)).toBeVisible();

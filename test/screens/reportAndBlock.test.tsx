@@ -28,13 +28,13 @@ async function blockAuthor() {
 }
 
 describe('the menu', () => {
-  it('opens on a long press', async () => {
+  test('opens on a long press', async () => {
     const [, theirCard] = screen.UNSAFE_getAllByType(GestureDetector);
     act(() => fireGestureHandler(theirCard.props.gesture));
     expect(await screen.findByRole('button', { name: zh.plaza.report.action })).toBeOnTheScreen();
   });
 
-  it("offers deletion and no report for the member's own share", async () => {
+  test("offers deletion and no report for the member's own share", async () => {
     await pressButton('小满 的分享：更多操作');
     expect(screen.getByRole('button', { name: zh.account.deleteShare.action })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: zh.plaza.report.action })).toBeNull();
@@ -44,11 +44,11 @@ describe('the menu', () => {
 describe('reporting', () => {
   beforeEach(() => selectMenuItem(zh.plaza.report.action));
 
-  it('requires a reason', () => {
+  test('requires a reason', () => {
     expect(screen.getByRole('button', { name: zh.plaza.report.submit })).toBeDisabled();
   });
 
-  it('sends the chosen reason once on a double tap', async () => {
+  test('sends the chosen reason once on a double tap', async () => {
     await pressControl('radio', zh.plaza.report.reasons.abusive.label);
     await doublePressButton(zh.plaza.report.submit);
     expect(community.getRequests('POST /shares/:id/reports')).toMatchObject([
@@ -57,7 +57,7 @@ describe('reporting', () => {
     expect(screen.getByText(zh.plaza.report.done)).toBeVisible();
   });
 
-  it('keeps the reason for a retry after a failure', async () => {
+  test('keeps the reason for a retry after a failure', async () => {
     community.server.injectFault('POST /shares/:id/reports', { failure: 503 });
     await pressControl('radio', zh.plaza.report.reasons.spam.label);
     await pressButton(zh.plaza.report.submit);
@@ -68,21 +68,21 @@ describe('reporting', () => {
 });
 
 describe('blocking', () => {
-  it("removes the member's shares without waiting for the feed", async () => {
+  test("removes the member's shares without waiting for the feed", async () => {
     community.holdResponse('GET /shares');
     await blockAuthor();
     expect(screen.queryByText('their share')).toBeNull();
     expect(screen.getByText('own share')).toBeVisible();
   });
 
-  it("purges the member's shares from the cached page", async () => {
+  test("purges the member's shares from the cached page", async () => {
     expect(community.readDeviceStorage()).toContain('their share');
     community.holdResponse('GET /shares');
     await blockAuthor();
     expect(community.readDeviceStorage()).not.toContain('their share');
   });
 
-  it('ignores a feed response from before the block', async () => {
+  test('ignores a feed response from before the block', async () => {
     const releaseResponse = community.holdResponse('GET /shares');
     await pressButton(zh.plaza.refresh);
     await blockAuthor();
@@ -90,13 +90,13 @@ describe('blocking', () => {
     expect(screen.queryByText('their share')).toBeNull();
   });
 
-  it('confirms a block whose response was lost', async () => {
+  test('confirms a block whose response was lost', async () => {
     community.server.injectFault('PUT /blocks/:id', { failure: 'timeout', isApplied: true });
     await blockAuthor();
     expect(screen.getByText(zh.plaza.block.done)).toBeVisible();
   });
 
-  it('lists the member as blocked after an offline restart', async () => {
+  test('lists the member as blocked after an offline restart', async () => {
     await blockAuthor();
     await community.restartApp({ isOnline: false, routes: [{ name: 'BlockedMembers' }] });
     expect(screen.getByText('青山')).toBeVisible();

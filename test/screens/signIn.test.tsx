@@ -19,30 +19,30 @@ describe('signing in', () => {
     await pressButton(zh.account.signIn);
   });
 
-  it('returns to the feed', async () => {
+  test('returns to the feed', async () => {
     await signIn('viewer');
     expect(screen.getByText('feed share')).toBeVisible();
   });
 
-  it('lasts across a restart', async () => {
+  test('lasts across a restart', async () => {
     await signIn('viewer');
     await community.restartApp({ routes: [{ name: 'Account' }] });
     expect(screen.getByText('小满')).toBeVisible();
   });
 
-  it('normalises capitals, full-width letters and outer spaces in the username', async () => {
+  test('normalises capitals, full-width letters and outer spaces in the username', async () => {
     await signIn('\u3000Ｖiewer ');
     expect(community.getRequests('POST /sessions')).toMatchObject([{ body: { username: 'viewer' } }]);
   });
 
-  it('stores the token in secure storage only, and the password nowhere', async () => {
+  test('stores the token in secure storage only, and the password nowhere', async () => {
     await signIn('viewer');
     expect([...community.adapters.secureStorage.items.values()].join()).toContain('token-');
     expect([...community.adapters.plainStorage.items.values()].join()).not.toContain('token-');
     expect(community.readDeviceStorage()).not.toContain(FAKE_PASSWORD);
   });
 
-  it.each([
+  test.each([
     ['a wrong password', 'viewer', 'wrong password'],
     ['an unknown username', 'nobody', FAKE_PASSWORD],
   ])('shows the generic message for %s', async (_case, username, password) => {
@@ -51,13 +51,35 @@ describe('signing in', () => {
     expect(screen.queryByText(zh.account.sessionEnd.expired)).toBeNull();
   });
 
-  it('says when to retry after a 429', async () => {
+  test('says when to retry after a 429', async () => {
     community.server.injectFault('POST /sessions', { failure: 429 });
     await signIn('viewer');
     expect(screen.getByRole('alert')).toHaveTextContent(/60 分钟后再试/);
   });
 
-  it('marks its fields for password managers', () => {
+  describe('when an abandoned sign-in is answered after another has succeeded', () => {
+    beforeEach(async () => {
+      const releaseResponse = community.holdResponse('POST /sessions');
+      await signIn('author');
+      await goBack();
+      await pressButton(zh.account.title);
+      await signIn('viewer');
+      await releaseResponse();
+    });
+
+    test('keeps the signed-in member', () => {
+      expect(screen.getByText('小满')).toBeVisible();
+    });
+
+    test('revokes the unused token and no other', () => {
+      const requests = community.getRequests('DELETE /sessions/current');
+      const [activeRequest] = community.getRequests('GET /members/me');
+      expect(requests).toHaveLength(1);
+      expect(requests[0].headers.authorization).not.toBe(activeRequest.headers.authorization);
+    });
+  });
+
+  test('marks its fields for password managers', () => {
     expect(screen.getByLabelText(zh.account.fields.username)).toHaveProp('autoComplete', 'username');
     expect(screen.getByLabelText(zh.account.fields.password)).toHaveProp('autoComplete', 'current-password');
   });
@@ -70,29 +92,29 @@ describe('a 401', () => {
     await pressButton(zh.plaza.refresh);
   });
 
-  it('opens Account with an explanation', () => {
+  test('opens Account with an explanation', () => {
     expect(screen.getByText(zh.account.sessionEnd.expired)).toBeVisible();
   });
 
-  it('purges the token and the cached pages', () => {
+  test('purges the token and the cached pages', () => {
     expect(community.readDeviceStorage()).toBe('[]');
   });
 
-  it('lets the user go back as a guest', async () => {
+  test('lets the user go back as a guest', async () => {
     await goBack();
     expect(screen.getByText(zh.plaza.invitation.title)).toBeVisible();
   });
 });
 
 describe('launching', () => {
-  it('clears a token that outlived an uninstall, without sending it', async () => {
+  test('clears a token that outlived an uninstall, without sending it', async () => {
     await community.launchAsViewer({ database: await openTestDatabase() });
     expect(screen.getByText(zh.plaza.invitation.title)).toBeVisible();
     expect(community.readDeviceStorage()).toBe('[]');
     expect(community.server.requests).toEqual([]);
   });
 
-  it('continues as a guest when secure storage cannot be read', async () => {
+  test('continues as a guest when secure storage cannot be read', async () => {
     jest
       .spyOn(community.adapters.secureStorage, 'getItem')
       .mockRejectedValue(new Error('Keystore is unavailable'));
@@ -100,14 +122,14 @@ describe('launching', () => {
     expect(screen.getByText(zh.plaza.invitation.title)).toBeVisible();
   });
 
-  it('discards pages that were cached for another member', async () => {
+  test('discards pages that were cached for another member', async () => {
     await community.launchAsViewer();
     await community.storeSession(community.author);
     await community.restartApp({ isOnline: false });
     expect(screen.getByText(zh.plaza.offlineState.title)).toBeVisible();
   });
 
-  it('sends no request for a member who stays outside the Plaza', async () => {
+  test('sends no request for a member who stays outside the Plaza', async () => {
     await community.launchAsViewer({ tab: 'Listen' });
     expect(community.server.requests).toEqual([]);
   });

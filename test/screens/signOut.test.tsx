@@ -21,32 +21,32 @@ function isTokenValid() {
   return community.server.store.isTokenValid(community.viewer.token);
 }
 
-it('says what will and will not be affected', async () => {
+test('says what will and will not be affected', async () => {
   await pressButton(zh.account.signOut.action);
   expect(screen.getByText(zh.account.signOut.clearsDevice)).toBeOnTheScreen();
   expect(screen.getByText(zh.account.consequences.localGarden)).toBeOnTheScreen();
 });
 
-it("revokes this device's token and no other", async () => {
+test("revokes this device's token and no other", async () => {
   const secondDevice = community.server.store.signIn({ username: 'viewer', password: FAKE_PASSWORD });
   await signOut();
   expect(isTokenValid()).toBe(false);
   expect(community.server.store.isTokenValid(secondDevice.token)).toBe(true);
 });
 
-it('leaves nothing on the device', async () => {
+test('leaves nothing on the device', async () => {
   await signOut();
   expect(screen.getByText(sessionEnd.signedOut)).toBeVisible();
   expect(community.readDeviceStorage()).toBe('[]');
 });
 
-it('sends one request on a double tap', async () => {
+test('sends one request on a double tap', async () => {
   await pressButton(zh.account.signOut.action);
   await doublePressButton(zh.account.signOut.confirm);
   expect(community.getRequests(ROUTE)).toHaveLength(1);
 });
 
-it('does not store a feed response that arrives afterwards', async () => {
+test('does not store a feed response that arrives afterwards', async () => {
   await goBack();
   const releaseResponse = community.holdResponse('GET /shares');
   await pressButton(zh.plaza.refresh);
@@ -56,7 +56,7 @@ it('does not store a feed response that arrives afterwards', async () => {
   expect(community.readDeviceStorage()).toBe('[]');
 });
 
-it('shows none of the cached pages to the next member', async () => {
+test('shows none of the cached pages to the next member', async () => {
   await signOut();
   await signIn('author');
   await community.setOnline(false);
@@ -64,7 +64,7 @@ it('shows none of the cached pages to the next member', async () => {
   expect(screen.getByText(zh.plaza.offlineState.title)).toBeVisible();
 });
 
-it("keeps the next member signed in when the previous one's request answers 401", async () => {
+test("keeps the next member signed in when the previous one's request answers 401", async () => {
   await goBack();
   const releaseResponse = community.holdResponse('GET /shares', { failure: 401 });
   await pressButton(zh.plaza.refresh);
@@ -75,7 +75,7 @@ it("keeps the next member signed in when the previous one's request answers 401"
   expect(screen.getByText('青山')).toBeVisible();
 });
 
-it('stays signed in and says so when the device cannot store the sign-out', async () => {
+test('stays signed in and says so when the device cannot store the sign-out', async () => {
   jest
     .spyOn(community.adapters.secureStorage, 'setItem')
     .mockRejectedValue(new Error('Keychain is unavailable'));
@@ -84,13 +84,13 @@ it('stays signed in and says so when the device cannot store the sign-out', asyn
   expect(isTokenValid()).toBe(true);
 });
 
-it('needs no further revocation after a 401', async () => {
+test('needs no further revocation after a 401', async () => {
   community.server.injectFault(ROUTE, { failure: 401 });
   await signOut();
   expect(community.readDeviceStorage()).toBe('[]');
 });
 
-it.each([{ failure: 500 }, { failure: 'timeout', isApplied: true }] as const)(
+test.each([{ failure: 500 }, { failure: 'timeout', isApplied: true }] as const)(
   'repeats the revocation at the next launch after a $failure',
   async (fault) => {
     community.server.injectFault(ROUTE, fault);
@@ -108,24 +108,24 @@ describe('offline', () => {
     await signOut();
   });
 
-  it('signs out at once and says that the revocation is pending', () => {
+  test('signs out at once and says that the revocation is pending', () => {
     expect(screen.getByText(sessionEnd.signedOut)).toBeVisible();
     expect(screen.getByText(sessionEnd.revocationPending)).toBeVisible();
   });
 
-  it('keeps only the token, in secure storage', () => {
+  test('keeps only the token, in secure storage', () => {
     expect(community.adapters.plainStorage.items.size).toBe(0);
     expect([...community.adapters.secureStorage.items.values()].map((json) => JSON.parse(json))).toEqual([
       { session: null, tokensToRevoke: [community.viewer.token] },
     ]);
   });
 
-  it('is still signed out after a restart', async () => {
+  test('is still signed out after a restart', async () => {
     await community.restartApp({ isOnline: false });
     expect(screen.getByText(zh.plaza.invitation.title)).toBeVisible();
   });
 
-  it('revokes the token on reconnection', async () => {
+  test('revokes the token on reconnection', async () => {
     expect(isTokenValid()).toBe(true);
     await community.setOnline(true);
     expect(isTokenValid()).toBe(false);

@@ -1,7 +1,16 @@
 import { INSTALL_ID_HEADER, RATE_LIMITS } from '@songbough/contract';
 import { screen } from '@testing-library/react-native';
 import { createCommunity, type Community } from './support/community';
-import { doublePressButton, goBack, pressButton, typeText, zh } from './support/interactions';
+import {
+  doublePressButton,
+  goBack,
+  ja,
+  openTab,
+  pressButton,
+  pressControl,
+  typeText,
+  zh,
+} from './support/interactions';
 
 jest.useFakeTimers();
 
@@ -33,11 +42,11 @@ async function signUp(values: Record<string, string> = {}) {
   await pressButton(createAccount);
 }
 
-it('warns that the password cannot be recovered', () => {
+test('warns that the password cannot be recovered', () => {
   expect(screen.getByText(zh.account.noRecovery)).toBeVisible();
 });
 
-it('creates one account on a double tap and signs in', async () => {
+test('creates one account on a double tap and signs in', async () => {
   await fillForm();
   await doublePressButton(createAccount);
   expect(community.getRequests(ROUTE).map((request) => request.body)).toEqual([
@@ -46,7 +55,7 @@ it('creates one account on a double tap and signs in', async () => {
   expect(screen.getByText('新芽')).toBeVisible();
 });
 
-it.each([
+test.each([
   [{ username: 'ab' }, '用户名需要 3–20 位'],
   [{ username: '小满' }, issues.username_characters],
   [{ nickname: '\u3000' }, issues.nickname_required],
@@ -60,12 +69,23 @@ it.each([
   expect(community.server.requests).toEqual([]);
 });
 
-it('says when the username is taken', async () => {
+test('says when the username is taken', async () => {
   await signUp({ username: 'Author' });
   expect(screen.getByText(zh.account.errors.username_taken)).toBeVisible();
 });
 
-it('says when to retry on the sixth attempt, also after a restart', async () => {
+test.each([
+  [{ username: 'author' }, ja.account.errors.username_taken],
+  [{ repeatedPassword: 'another password' }, ja.account.issues.password_mismatch],
+])('translates the error for %j when the language changes', async (values, expected) => {
+  await signUp(values);
+  await openTab('settings');
+  await pressControl('radio', ja.settings.language.name);
+  await openTab('plaza', 'ja');
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+test('says when to retry on the sixth attempt, also after a restart', async () => {
   await fillForm({ username: 'author' });
   for (let index = 0; index < RATE_LIMITS.signUpPerInstall.maxAttempts; index += 1)
     await pressButton(createAccount);
@@ -74,7 +94,7 @@ it('says when to retry on the sixth attempt, also after a restart', async () => 
   expect(screen.getByRole('alert')).toHaveTextContent(/60 分钟后再试/);
 });
 
-it('sends the install id with the sign-up request only', async () => {
+test('sends the install id with the sign-up request only', async () => {
   await signUp();
   await goBack();
   expect(
@@ -86,14 +106,14 @@ it('sends the install id with the sign-up request only', async () => {
   ]);
 });
 
-it('signs in on a retry when the first attempt created the account but timed out', async () => {
+test('signs in on a retry when the first attempt created the account but timed out', async () => {
   community.server.injectFault(ROUTE, { failure: 'timeout', isApplied: true });
   await signUp();
   await pressButton(createAccount);
   expect(screen.getByText('新芽')).toBeVisible();
 });
 
-it("still reports someone else's username as taken after a timeout", async () => {
+test("still reports someone else's username as taken after a timeout", async () => {
   community.server.injectFault(ROUTE, { failure: 'timeout' });
   await signUp({ username: 'author' });
   await pressButton(createAccount);

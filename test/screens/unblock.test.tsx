@@ -26,25 +26,25 @@ async function expectStillBlocked() {
   expect(screen.queryByText(unblock.done)).toBeNull();
 }
 
-it('says what will and will not be affected', () => {
+test('says what will and will not be affected', () => {
   expect(screen.getByText(unblock.showsShares)).toBeOnTheScreen();
   expect(screen.getByText(unblock.keepsReports)).toBeOnTheScreen();
 });
 
-it('removes the member from the list without waiting for a refetch', async () => {
+test('removes the member from the list without waiting for a refetch', async () => {
   community.holdResponse('GET /blocks');
   await pressButton(unblock.confirm);
   expect(screen.getByText(zh.account.blocked.emptyTitle)).toBeVisible();
 });
 
-it("returns the member's shares to the feed", async () => {
+test("returns the member's shares to the feed", async () => {
   await pressButton(unblock.confirm);
   await goBack();
   await goBack();
   expect(screen.getByText('their share')).toBeVisible();
 });
 
-it('shows in the cached list and the cached feed after a restart', async () => {
+test('shows in the cached list and the cached feed after a restart', async () => {
   await pressButton(unblock.confirm);
   await community.restartApp({ isOnline: false, routes: [{ name: 'BlockedMembers' }] });
   expect(screen.getByText(zh.account.blocked.emptyTitle)).toBeVisible();
@@ -52,24 +52,24 @@ it('shows in the cached list and the cached feed after a restart', async () => {
   expect(screen.getByText('their share')).toBeVisible();
 });
 
-it('sends one request on a double tap', async () => {
+test('sends one request on a double tap', async () => {
   await doublePressButton(unblock.confirm);
   expect(community.getRequests(ROUTE)).toHaveLength(1);
 });
 
-it('succeeds when a second device has already unblocked the member', async () => {
+test('succeeds when a second device has already unblocked the member', async () => {
   community.server.store.unblockMember(community.viewer.member.id, community.author.member.id);
   await pressButton(unblock.confirm);
   expect(screen.getByText(unblock.done)).toBeVisible();
 });
 
-it('confirms an unblock whose response was lost', async () => {
+test('confirms an unblock whose response was lost', async () => {
   community.server.injectFault(ROUTE, { failure: 'timeout', isApplied: true });
   await pressButton(unblock.confirm);
   expect(screen.getByText(unblock.done)).toBeVisible();
 });
 
-it.each([500, 'timeout'] as const)(
+test.each([500, 'timeout'] as const)(
   'keeps the member listed after a %s that changed nothing',
   async (failure) => {
     community.server.injectFault(ROUTE, { failure });
@@ -79,7 +79,7 @@ it.each([500, 'timeout'] as const)(
   },
 );
 
-it('says that nothing changed when offline', async () => {
+test('says that nothing was sent when offline', async () => {
   await community.setOnline(false);
   await pressButton(unblock.confirm);
   expect(screen.getByRole('alert')).toHaveTextContent(zh.account.errors.offline);
@@ -87,7 +87,7 @@ it('says that nothing changed when offline', async () => {
   await expectStillBlocked();
 });
 
-it('asks for a new sign-in after a 401', async () => {
+test('asks for a new sign-in after a 401', async () => {
   community.server.store.revokeToken(community.viewer.token);
   await pressButton(unblock.confirm);
   expect(screen.getByText(zh.account.sessionEnd.expired)).toBeVisible();

@@ -7,8 +7,9 @@ import { createCredentialStore, EMPTY_CREDENTIALS } from 'app/community/credenti
 import { getInstallId } from 'app/community/installId';
 import { openMemberSession, type MemberSession } from 'app/community/memberSession';
 import { deletePersistedPages } from 'app/community/pageCache';
+import { createSerialQueue } from 'app/domain/serialQueue';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
 export interface AccountState {
   readonly isRestoring: boolean;
@@ -49,6 +50,7 @@ export function createAccountController(
   const { getCredentials, loadCredentials, updateCredentials } = createCredentialStore(secureStorage);
   /** Usernames whose sign-up request may have been applied although no response arrived. */
   const unconfirmedUsernames = new Set<string>();
+  const enqueueTask = createSerialQueue();
   let activeToken: string | null = null;
 
   function assertOnline(): void {
@@ -75,10 +77,19 @@ export function createAccountController(
     store.setState({ session, sessionEnd: null });
   }
 
-  async function startSession(session: Session): Promise<void> {
-    await updateCredentials(() => ({ session }));
-    await activateSession(session);
-    void revokePendingTokens();
+  /** When two sign-ins overlap, the first response starts the session and the token of the second is revoked. */
+  function startSession(session: Session): Promise<void> {
+    return enqueueTask(async () => {
+      if (activeToken === null) {
+        await updateCredentials(() => ({ session }));
+        await activateSession(session);
+      } else {
+        await updateCredentials(({ tokensToRevoke }) => ({
+          tokensToRevoke: [...tokensToRevoke, session.token],
+        }));
+      }
+      void revokePendingTokens();
+    });
   }
 
   /** Ends the session of `token`, unless it has already ended. An expired session keeps its draft. */
@@ -149,13 +160,13 @@ export function createAccountController(
   async function deleteAccount(): Promise<void> {
     const token = activeToken;
     if (token === null) throw new CommunityError('unauthorized');
-    const send = createSender(token);
+    const sendAsMember = createSender(token);
     try {
-      await send(() => api.deleteAccount(token));
+      await sendAsMember(() => api.deleteAccount(token));
       await endSession(token, 'accountDeleted');
     } catch (error) {
       // Any request with a deleted account's token answers `account_deleted`, which ends the session.
-      if (isOutcomeUnknown(error)) await Promise.allSettled([send(() => api.getMember(token))]);
+      if (isOutcomeUnknown(error)) await Promise.allSettled([sendAsMember(() => api.getMember(token))]);
       if (store.getState().sessionEnd?.reason !== 'accountDeleted') throw error;
     }
   }

@@ -15,7 +15,7 @@ const credentialsSchema = z.object({
 
 type Credentials = z.infer<typeof credentialsSchema>;
 
-export interface CredentialStore {
+interface CredentialStore {
   readonly getCredentials: () => Credentials;
   readonly loadCredentials: () => Promise<void>;
   /** Applies updates in call order. A failed write leaves the credentials unchanged. */

@@ -3,7 +3,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
 
-export interface ElapsedTime {
+interface ElapsedTime {
   readonly unit: 'justNow' | 'minutes' | 'hours' | 'days';
   readonly amount: number;
 }

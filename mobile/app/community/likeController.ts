@@ -36,11 +36,13 @@ export function createLikeController(
 
   /** Sends one request at a time for `shareId`, until the server holds the value last asked for. */
   async function synchronizeLike(shareId: string, liked: boolean): Promise<void> {
-    const confirmed = await setLiked(shareId, liked);
+    const likeState = await setLiked(shareId, liked);
     // A feed request in flight carries the state from before the like, and would overwrite it on arrival.
     await Promise.allSettled([queryClient.getQueryCache().find({ queryKey: feedQuery.queryKey })?.promise]);
     updateCachedShares(queryClient, feedQuery, (shares) =>
-      shares.map((share) => (share.id === shareId ? { ...share, ...confirmed } : share)),
+      shares.map((share) =>
+        share.id === shareId ? { ...share, ...(likeState ?? applyPendingLike(share, liked)) } : share,
+      ),
     );
     // Query observers are notified in a later task. The pending value stays until they have the confirmed one.
     await new Promise<void>((resolve) => notifyManager.schedule(resolve));

@@ -1,4 +1,10 @@
-import type { CreateShareRequest, LikeState, OwnSharePage, ReportReason } from '@songbough/contract';
+import type {
+  CreateShareRequest,
+  LikeState,
+  OwnShare,
+  OwnSharePage,
+  ReportReason,
+} from '@songbough/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { SendAsMember } from 'app/community/communityApi';
 import { getErrorCode, isOutcomeUnknown } from 'app/community/communityError';
@@ -8,9 +14,10 @@ import { removeCachedShares } from 'app/community/sharePages';
 
 /** Writes to the server. Each resolves only when the server is known to have applied it. */
 export interface MemberActions {
-  readonly submitShare: (request: CreateShareRequest) => Promise<void>;
+  readonly submitShare: (request: CreateShareRequest) => Promise<OwnShare>;
   readonly deleteShare: (shareId: string) => Promise<void>;
-  readonly setLiked: (shareId: string, liked: boolean) => Promise<LikeState>;
+  /** Resolves to null when the response was lost and the feed confirms the change. */
+  readonly setLiked: (shareId: string, liked: boolean) => Promise<LikeState | null>;
   readonly reportShare: (shareId: string, reason: ReportReason) => Promise<void>;
   readonly blockMember: (memberId: string) => Promise<void>;
   readonly unblockMember: (memberId: string) => Promise<void>;
@@ -18,7 +25,7 @@ export interface MemberActions {
 
 interface Dependencies {
   readonly ownMemberId: string;
-  readonly send: SendAsMember;
+  readonly sendAsMember: SendAsMember;
   readonly queryClient: QueryClient;
   readonly queries: MemberQueries;
   readonly drafts: DraftStore;
@@ -26,7 +33,7 @@ interface Dependencies {
 
 export function createMemberActions({
   ownMemberId,
-  send,
+  sendAsMember,
   queryClient,
   queries,
   drafts,
@@ -38,13 +45,16 @@ export function createMemberActions({
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   }
 
-  /** Awaits `write`. When it fails with an unknown outcome, it counts as applied if `isApplied` confirms it. */
-  async function confirmWrite(write: Promise<void>, isApplied: () => Promise<boolean>): Promise<void> {
+  /** Awaits `write`. When it fails with an unknown outcome, resolves to null if `isApplied` confirms it. */
+  async function confirmWrite<Result>(
+    write: Promise<Result>,
+    isApplied: () => Promise<boolean>,
+  ): Promise<Result | null> {
     try {
-      await write;
+      return await write;
     } catch (error) {
       if (!isOutcomeUnknown(error)) throw error;
-      if (await isApplied().catch(() => false)) return;
+      if (await isApplied().catch(() => false)) return null;
       // The write may still have been applied, so no cached page can count as fresh.
       await queryClient.invalidateQueries({ refetchType: 'none' });
       throw error;
@@ -58,7 +68,7 @@ export function createMemberActions({
   async function isShareDeleted(shareId: string): Promise<boolean> {
     let cursor: string | null = null;
     do {
-      const page: OwnSharePage = await send((api, token) => api.getOwnSharePage(token, cursor));
+      const page: OwnSharePage = await sendAsMember((api, token) => api.getOwnSharePage(token, cursor));
       if (page.shares.some((share) => share.id === shareId)) return false;
       cursor = page.nextCursor;
     } while (cursor !== null);
@@ -66,8 +76,17 @@ export function createMemberActions({
   }
 
   async function isBlocked(memberId: string): Promise<boolean> {
-    const { blocks } = await send((api, token) => api.getBlockList(token));
+    const { blocks } = await sendAsMember((api, token) => api.getBlockList(token));
     return blocks.some((block) => block.member.id === memberId);
+  }
+
+  /** Requests the cached feed page that holds `shareId` again. Returns undefined when it no longer does. */
+  async function readLikeState(shareId: string): Promise<LikeState | undefined> {
+    const pages = queryClient.getQueryData(queries.feed.queryKey)?.pages ?? [];
+    const pageIndex = pages.findIndex((page) => page.shares.some((share) => share.id === shareId));
+    const cursor = pageIndex > 0 ? pages[pageIndex - 1].nextCursor : null;
+    const { shares } = await sendAsMember((api, token) => api.getFeedPage(token, cursor));
+    return shares.find((share) => share.id === shareId);
   }
 
   /** Awaits `request`, and removes `shareId` from the feed when the server no longer has it. */
@@ -87,15 +106,16 @@ export function createMemberActions({
   return {
     submitShare: async (request) => {
       const submittedDraft = drafts.getDraft();
-      await send((api, token) => api.createShare(token, request));
+      const share = await sendAsMember((api, token) => api.createShare(token, request));
       void queryClient.invalidateQueries({ queryKey: queries.ownShares.queryKey });
       // The share exists now, so a failure to clear the draft must not be reported as a failed submission.
       if (drafts.getDraft() === submittedDraft) await Promise.allSettled([drafts.clearDraft()]);
+      return share;
     },
 
     deleteShare: async (shareId) => {
       await confirmWrite(
-        send((api, token) => api.deleteShare(token, shareId)),
+        sendAsMember((api, token) => api.deleteShare(token, shareId)),
         () => isShareDeleted(shareId),
       );
       await updateCache(() => {
@@ -108,18 +128,21 @@ export function createMemberActions({
     setLiked: (shareId, liked) =>
       removeShareIfMissing(
         shareId,
-        send((api, token) => api.setLiked(token, shareId, liked)),
+        confirmWrite(
+          sendAsMember((api, token) => api.setLiked(token, shareId, liked)),
+          async () => (await readLikeState(shareId))?.liked === liked,
+        ),
       ),
 
     reportShare: (shareId, reason) =>
       removeShareIfMissing(
         shareId,
-        send((api, token) => api.reportShare(token, shareId, reason)),
+        sendAsMember((api, token) => api.reportShare(token, shareId, reason)),
       ),
 
     blockMember: async (memberId) => {
       await confirmWrite(
-        send((api, token) => api.blockMember(token, memberId)),
+        sendAsMember((api, token) => api.blockMember(token, memberId)),
         () => isBlocked(memberId),
       );
       await updateCache(() => {
@@ -131,7 +154,7 @@ export function createMemberActions({
 
     unblockMember: async (memberId) => {
       await confirmWrite(
-        send((api, token) => api.unblockMember(token, memberId)),
+        sendAsMember((api, token) => api.unblockMember(token, memberId)),
         async () => !(await isBlocked(memberId)),
       );
       await updateCache(() => {

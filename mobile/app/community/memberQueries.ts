@@ -40,23 +40,23 @@ export interface MemberQueries {
 }
 
 /** Every query but the feed has a `staleTime` of 0, so that it is refetched each time its screen opens. */
-export function createMemberQueries(send: SendAsMember): MemberQueries {
+export function createMemberQueries(sendAsMember: SendAsMember): MemberQueries {
   return {
     member: queryOptions({
       queryKey: ['member'] as QueryKey,
-      queryFn: () => send((api, token) => api.getMember(token)),
+      queryFn: () => sendAsMember((api, token) => api.getMember(token)),
       staleTime: 0,
     }),
     feed: infiniteQueryOptions({
       queryKey: ['feed'] as QueryKey,
-      queryFn: ({ pageParam }) => send((api, token) => api.getFeedPage(token, pageParam)),
+      queryFn: ({ pageParam }) => sendAsMember((api, token) => api.getFeedPage(token, pageParam)),
       initialPageParam: null as Cursor,
       getNextPageParam: (page) => page.nextCursor,
       meta: { isPersisted: true },
     }),
     ownShares: infiniteQueryOptions({
       queryKey: ['ownShares'] as QueryKey,
-      queryFn: ({ pageParam }) => send((api, token) => api.getOwnSharePage(token, pageParam)),
+      queryFn: ({ pageParam }) => sendAsMember((api, token) => api.getOwnSharePage(token, pageParam)),
       initialPageParam: null as Cursor,
       getNextPageParam: (page) => page.nextCursor,
       staleTime: 0,
@@ -65,7 +65,7 @@ export function createMemberQueries(send: SendAsMember): MemberQueries {
     blockedMembers: queryOptions({
       queryKey: ['blockedMembers'] as QueryKey,
       queryFn: async () => {
-        const { blocks } = await send((api, token) => api.getBlockList(token));
+        const { blocks } = await sendAsMember((api, token) => api.getBlockList(token));
         return blocks.map((block) => block.member);
       },
       staleTime: 0,
@@ -74,7 +74,7 @@ export function createMemberQueries(send: SendAsMember): MemberQueries {
     getPublicGardenQuery: (memberId) =>
       queryOptions({
         queryKey: ['publicGarden', memberId] as QueryKey,
-        queryFn: () => send((api, token) => api.getPublicGarden(token, memberId)),
+        queryFn: () => sendAsMember((api, token) => api.getPublicGarden(token, memberId)),
         staleTime: 0,
       }),
   };

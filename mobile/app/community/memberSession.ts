@@ -23,15 +23,15 @@ export interface MemberSession {
 export async function openMemberSession(
   member: Member,
   storage: KeyValueStorage,
-  send: SendAsMember,
+  sendAsMember: SendAsMember,
 ): Promise<MemberSession> {
   const [cache, drafts] = await Promise.all([
     openPageCache(storage, member.id),
     openDraftStore(storage, member.id),
   ]);
   const { queryClient } = cache;
-  const queries = createMemberQueries(send);
-  const actions = createMemberActions({ ownMemberId: member.id, send, queryClient, queries, drafts });
+  const queries = createMemberQueries(sendAsMember);
+  const actions = createMemberActions({ ownMemberId: member.id, sendAsMember, queryClient, queries, drafts });
   const likes = createLikeController(queryClient, queries.feed, actions.setLiked);
   return { member, cache, drafts, queries, actions, likes };
 }

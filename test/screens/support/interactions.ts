@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButtonTwice } from 'app/__tests__/support/pressButton';
 import { RESOURCES } from 'app/locales/resources';
 import { Platform } from 'react-native';
 import { FAKE_PASSWORD } from '../../fake/createFakeServer';
@@ -15,13 +16,8 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
-/** Presses twice before React can render, as a double tap does on a busy phone. */
 export async function doublePressButton(name: string | RegExp) {
-  const button = screen.getByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressButtonTwice(name);
   await flushTasks();
 }
 
@@ -45,7 +41,10 @@ export function goBack() {
   return pressButton(zh.common.back);
 }
 
-export function openTab(tab: keyof typeof zh.common.tabs) {
+export function openTab(tab: keyof typeof zh.common.tabs, language: keyof typeof RESOURCES = 'zh') {
   // React Navigation gives its tabs the button role on iOS.
-  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`^${zh.common.tabs[tab]}`));
+  return pressControl(
+    Platform.OS === 'ios' ? 'button' : 'tab',
+    new RegExp(`^${RESOURCES[language].common.tabs[tab]}`),
+  );
 }

@@ -6,11 +6,11 @@ import { RESOURCES } from 'app/locales/resources';
 describe.each(LANGUAGES)('in %s', (language) => {
   const { errors, issues } = RESOURCES[language].account;
 
-  it('translates every error code', () => {
+  test('translates every error code', () => {
     expect(Object.keys(errors).sort()).toEqual([...ERROR_CODES, ...CLIENT_ERROR_CODES].sort());
   });
 
-  it('translates every issue code', () => {
+  test('translates every issue code', () => {
     expect(Object.keys(issues)).toEqual(expect.arrayContaining([...ISSUE_CODES]));
   });
 });

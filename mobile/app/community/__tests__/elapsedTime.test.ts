@@ -2,7 +2,7 @@ import { getElapsedTime } from 'app/community/elapsedTime';
 
 const NOW_MS = Date.parse('2027-01-08T12:00:00Z');
 
-it.each([
+test.each([
   ['2027-01-08T12:05:00Z', { unit: 'justNow', amount: 0 }],
   ['2027-01-08T11:59:01Z', { unit: 'justNow', amount: 0 }],
   ['2027-01-08T11:59:00Z', { unit: 'minutes', amount: 1 }],

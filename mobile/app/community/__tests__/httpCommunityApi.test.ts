@@ -12,28 +12,28 @@ function createApi(status: number, data: unknown = '') {
   return { api: createHttpCommunityApi({ adapter }), adapter };
 }
 
-it('sets a timeout of 10 seconds', async () => {
+test('sets a timeout of 10 seconds', async () => {
   const { api, adapter } = createApi(204);
   await api.deleteAccount('token');
   expect(adapter.mock.calls[0][0].timeout).toBe(10_000);
 });
 
-it('rejects a body that the contract does not accept', async () => {
+test('rejects a body that the contract does not accept', async () => {
   const { api } = createApi(200, { shares: [{ id: 1 }], nextCursor: null });
   await expect(api.getFeedPage('token', null)).rejects.toMatchObject({ code: 'invalid_response' });
 });
 
-it('accepts a body with a field added by a newer server', async () => {
+test('accepts a body with a field added by a newer server', async () => {
   const { api } = createApi(200, { shares: [], nextCursor: null, total: 0 });
   await expect(api.getFeedPage('token', null)).resolves.toEqual({ shares: [], nextCursor: null });
 });
 
-it("does not take a proxy's page for a completed deletion", async () => {
+test("does not take a proxy's page for a completed deletion", async () => {
   const { api } = createApi(200, '<html>Maintenance</html>');
   await expect(api.deleteAccount('token')).rejects.toMatchObject({ code: 'invalid_response' });
 });
 
-it.each([
+test.each([
   [401, 'unauthorized'],
   [404, 'invalid_response'],
   [429, 'rate_limited'],
@@ -42,7 +42,7 @@ it.each([
   await expect(createApi(status, '<html></html>').api.getMember('token')).rejects.toMatchObject({ code });
 });
 
-it('keeps the password out of its errors', async () => {
+test('keeps the password out of its errors', async () => {
   const error = await createApi(500)
     .api.signIn({ username: 'viewer', password: 'secret password' })
     .catch((reason) => reason);

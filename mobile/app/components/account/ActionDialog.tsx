@@ -1,7 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from 'app/community/useAction';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
+import { useModalAction } from 'app/components/account/useModalAction';
 import { Dialog } from 'app/components/common/Dialog';
 import { useToast } from 'app/components/common/Toast';
 
@@ -31,18 +31,12 @@ export function ActionDialog({
 }: ActionDialogProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [isVisible, setIsVisible] = useState(true);
-  const { isPending, error, runAction } = useAction();
+  const { isVisible, isPending, error, runAction, closeModal } = useModalAction();
   const errorMessage = useErrorMessage(error, unconfirmedMessage);
 
   async function confirmAction(): Promise<void> {
     await onConfirm();
-    setIsVisible(false);
     if (successMessage !== undefined) showToast(successMessage);
-  }
-
-  function closeDialog(): void {
-    if (!isPending) setIsVisible(false);
   }
 
   return (
@@ -54,10 +48,9 @@ export function ActionDialog({
         label: errorMessage === null ? confirmLabel : t('common.retry'),
         variant: destructive ? 'danger' : 'primary',
         busy: isPending,
-        disabled: !isVisible,
         onPress: () => void runAction(confirmAction),
       }}
-      onClose={closeDialog}
+      onClose={closeModal}
       onHidden={onDismiss}
     >
       {children}

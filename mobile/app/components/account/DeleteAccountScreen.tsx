@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from 'app/community/CommunityProvider';
 import { useMemberSession } from 'app/community/MemberSessionProvider';
-import { useAction } from 'app/community/useAction';
 import { useScreenQuery } from 'app/community/useScreenQuery';
 import { Consequences } from 'app/components/account/Consequences';
 import { USERNAME_INPUT_PROPS } from 'app/components/account/FormField';
@@ -14,6 +13,7 @@ import { Button } from 'app/components/common/Button';
 import { Screen } from 'app/components/common/Screen';
 import { ScrollContent } from 'app/components/common/ScrollContent';
 import { TextField } from 'app/components/common/TextField';
+import { useAction } from 'app/components/common/useAction';
 import { OfflineBanner } from 'app/components/plaza/OfflineBanner';
 
 function DeleteAccountForm(): ReactElement {

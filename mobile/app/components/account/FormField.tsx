@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useFieldErrorMessage } from 'app/components/account/useErrorMessages';
 import { IconButton } from 'app/components/common/IconButton';
 import { TextField, type TextFieldProps } from 'app/components/common/TextField';
-import { usePaletteName } from 'app/theme/useTheme';
+import { useTextInputKey } from 'app/components/common/useTextInputKey';
 
 /** Opens a Latin keyboard that does not alter what is typed. */
 export const USERNAME_INPUT_PROPS = {
@@ -49,10 +48,19 @@ function UncontrolledField<Values extends FieldValues>({
 
 /** An uncontrolled `TextField` that reports to react-hook-form. */
 export function FormField<Values extends FieldValues>(fieldProps: FormFieldProps<Values>): ReactElement {
-  const paletteName = usePaletteName();
-  const { fontScale } = useWindowDimensions();
-  // The native input reverts to `defaultValue` when its text attributes change, so it is remounted instead.
-  return <UncontrolledField key={`${paletteName}-${fontScale}`} {...fieldProps} />;
+  return <UncontrolledField key={useTextInputKey()} {...fieldProps} />;
+}
+
+export function UsernameField<Values extends FieldValues>(fieldProps: FormFieldProps<Values>): ReactElement {
+  return (
+    <FormField
+      {...USERNAME_INPUT_PROPS}
+      autoComplete="username"
+      returnKeyType="next"
+      submitBehavior="submit"
+      {...fieldProps}
+    />
+  );
 }
 
 export function PasswordField<Values extends FieldValues>(fieldProps: FormFieldProps<Values>): ReactElement {

@@ -25,8 +25,9 @@ export function MemberGate({ redirectsGuests = false, children }: MemberGateProp
     if (isRestoring || !isFocused) return;
     const shouldRedirect = hasUnseenSessionEnd || (redirectsGuests && isFirstVisit.current);
     isFirstVisit.current = false;
-    if (session === null && shouldRedirect)
+    if (session === null && shouldRedirect) {
       navigation.navigate('Account', { returnAfterSignIn: true }, { pop: true });
+    }
   }, [hasUnseenSessionEnd, isFocused, isRestoring, navigation, redirectsGuests, session]);
 
   if (isRestoring) return <LoadingState />;

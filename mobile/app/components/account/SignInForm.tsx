@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from 'app/community/CommunityProvider';
-import { useAction } from 'app/community/useAction';
-import { FormField, PasswordField, USERNAME_INPUT_PROPS } from 'app/components/account/FormField';
+import { PasswordField, UsernameField } from 'app/components/account/FormField';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
 import { Banner } from 'app/components/common/Banner';
 import { Button } from 'app/components/common/Button';
+import { useAction } from 'app/components/common/useAction';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
@@ -26,14 +26,10 @@ export function SignInForm(): ReactElement {
 
   return (
     <>
-      <FormField
+      <UsernameField
         control={control}
         name="username"
         label={t('account.fields.username')}
-        {...USERNAME_INPUT_PROPS}
-        autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField

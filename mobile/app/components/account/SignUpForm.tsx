@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getErrorCode } from 'app/community/communityError';
 import { useCommunity } from 'app/community/CommunityProvider';
-import { useAction } from 'app/community/useAction';
-import { FormField, PasswordField, USERNAME_INPUT_PROPS } from 'app/components/account/FormField';
+import { FormField, PasswordField, UsernameField } from 'app/components/account/FormField';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
 import { Banner } from 'app/components/common/Banner';
 import { Button } from 'app/components/common/Button';
+import { useAction } from 'app/components/common/useAction';
 
 const NEW_PASSWORD_PROPS = {
   autoComplete: 'new-password',
@@ -28,7 +28,7 @@ export function SignUpForm(): ReactElement {
         .extend({ repeatedPassword: z.string() })
         .refine((values) => values.password === values.repeatedPassword, {
           path: ['repeatedPassword'],
-          error: t('account.issues.password_mismatch'),
+          error: 'password_mismatch',
         }),
     ),
     defaultValues: { username: '', nickname: '', password: '', repeatedPassword: '' },
@@ -39,7 +39,7 @@ export function SignUpForm(): ReactElement {
       await account.signUp({ username, nickname, password });
     } catch (signUpError) {
       if (getErrorCode(signUpError) !== 'username_taken') throw signUpError;
-      setError('username', { message: t('account.errors.username_taken') }, { shouldFocus: true });
+      setError('username', { message: 'username_taken' }, { shouldFocus: true });
     }
   }
 
@@ -60,15 +60,11 @@ export function SignUpForm(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('username')}
       />
-      <FormField
+      <UsernameField
         control={control}
         name="username"
         label={t('account.fields.username')}
         hint={t('account.fields.usernameHint', { ...LIMITS })}
-        {...USERNAME_INPUT_PROPS}
-        autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField

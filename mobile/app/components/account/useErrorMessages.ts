@@ -17,9 +17,11 @@ export function useErrorMessage(error: unknown, unconfirmedMessage?: string): st
   return t(`account.errors.${getErrorCode(error)}`);
 }
 
-/** Translates a field error whose message is an issue code. Any other message is already translated. */
+/** Translates the code in the message of `fieldError`, so that a displayed error follows a language change. */
 export function useFieldErrorMessage(fieldError: FieldError | undefined): string | undefined {
   const { t } = useTranslation();
-  const message = fieldError?.message;
-  return isIssueCode(message) ? t(`account.issues.${message}`, { ...LIMITS }) : message;
+  const code = fieldError?.message;
+  if (code === 'username_taken') return t('account.errors.username_taken');
+  if (code === 'password_mismatch') return t('account.issues.password_mismatch');
+  return isIssueCode(code) ? t(`account.issues.${code}`, { ...LIMITS }) : code;
 }

@@ -1,18 +1,19 @@
 import { countCharacters } from '@songbough/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { UnsavedNoteGuard } from 'app/components/card/UnsavedNoteGuard';
 import { useNoteDraft } from 'app/components/card/useNoteDraft';
 import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
+import { useTextInputKey } from 'app/components/common/useTextInputKey';
 import { countExcessCharacters, MAX_NOTE_LENGTH, normalizeNote } from 'app/domain/note';
 import type { SpeciesId } from 'app/domain/species';
 import { getNoteStatus, type NoteDraft } from 'app/storage/noteDraft';
 import { SPACING } from 'app/theme/metrics';
 import { TEXT_SIZES } from 'app/theme/typography';
-import { createThemedStyles, usePalette, usePaletteName } from 'app/theme/useTheme';
+import { createThemedStyles, usePalette } from 'app/theme/useTheme';
 
 const MIN_INPUT_HEIGHT = 108;
 
@@ -103,10 +104,7 @@ export function NoteEditor({ speciesId, maxHeight }: NoteEditorProps): ReactElem
   const styles = useStyles();
   const draft = useNoteDraft(speciesId);
   const revision = useStore(draft, (state) => state.revision);
-  const paletteName = usePaletteName();
-  const { fontScale } = useWindowDimensions();
-  // The native input reverts to `defaultValue` when its text attributes change, so it is remounted instead.
-  const inputKey = `${revision}-${paletteName}-${fontScale}`;
+  const inputKey = `${revision}-${useTextInputKey()}`;
 
   return (
     <View style={[styles.editor, { maxHeight }]}>

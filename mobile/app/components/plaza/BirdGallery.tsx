@@ -12,6 +12,7 @@ import { RADIUS, SPACING } from 'app/theme/metrics';
 import { createThemedStyles } from 'app/theme/useTheme';
 
 const MIN_TILE_WIDTH = 84;
+const MIN_COLUMN_COUNT = 2;
 
 interface BirdGalleryProps {
   readonly birds: readonly Bird[];
@@ -27,7 +28,10 @@ export const BirdGallery = memo(function BirdGallery({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const gridWidth = useColumnWidth() - 2 * (SPACING.lg + SPACING.sm);
-  const maxColumnCount = Math.max(2, Math.floor(gridWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale))));
+  const maxColumnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(gridWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale))),
+  );
   const { picturedSpecies, columnCount, remainingNames } = layoutGallery(
     birds,
     useServices().catalogue,

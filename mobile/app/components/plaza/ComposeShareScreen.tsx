@@ -1,4 +1,4 @@
-import type { Bird } from '@songbough/contract';
+import type { OwnShare } from '@songbough/contract';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from 'app/community/CommunityProvider';
@@ -13,7 +13,7 @@ import type { ScreenProps } from 'app/navigation/routes';
 function ComposeShareContent({ navigation, route }: ScreenProps<'ComposeShare'>): ReactElement {
   const { t } = useTranslation();
   const { shareableSpeciesIds } = useCommunity();
-  const [submittedBirds, setSubmittedBirds] = useState<readonly Bird[] | null>(null);
+  const [submittedShare, setSubmittedShare] = useState<OwnShare | null>(null);
   const [formKey, setFormKey] = useState(0);
   const reloadForm = useCallback(() => setFormKey((key) => key + 1), []);
   const requestedSpeciesIds = route.params?.speciesIds;
@@ -23,7 +23,7 @@ function ComposeShareContent({ navigation, route }: ScreenProps<'ComposeShare'>)
     if (requestedSpeciesIds) navigation.setParams({ speciesIds: undefined });
   }, [navigation, requestedSpeciesIds]);
 
-  if (submittedBirds) return <SubmissionReceipt birds={submittedBirds} />;
+  if (submittedShare) return <SubmissionReceipt share={submittedShare} />;
   if (shareableSpeciesIds.length === 0) {
     return (
       <ScrollContent>
@@ -44,7 +44,7 @@ function ComposeShareContent({ navigation, route }: ScreenProps<'ComposeShare'>)
       key={formKey}
       requestedSpeciesIds={requestedSpeciesIds}
       onDraftReplaced={reloadForm}
-      onSubmitted={setSubmittedBirds}
+      onSubmitted={setSubmittedShare}
     />
   );
 }

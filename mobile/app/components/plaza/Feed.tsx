@@ -3,14 +3,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { FeedShare } from '@songbough/contract';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOutcomeUnknown } from 'app/community/communityError';
 import { useIsOnline } from 'app/community/CommunityProvider';
 import { useMemberSession } from 'app/community/MemberSessionProvider';
-import { useAction } from 'app/community/useAction';
 import { usePagedShares } from 'app/community/useScreenQuery';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
 import { ActionStrip, StripButton } from 'app/components/common/ActionStrip';
 import { Banner } from 'app/components/common/Banner';
 import { EmptyState } from 'app/components/common/EmptyState';
+import { useAction } from 'app/components/common/useAction';
 import { FeedCard } from 'app/components/plaza/FeedCard';
 import { QueryList } from 'app/components/plaza/QueryList';
 import { ShareMenu } from 'app/components/plaza/ShareMenu';
@@ -54,7 +55,11 @@ export function Feed(): ReactElement {
       {likeErrorMessage !== null && (
         <Banner
           tone="danger"
-          message={t('plaza.feed.likeFailed', { reason: likeErrorMessage })}
+          message={
+            isOutcomeUnknown(likeError)
+              ? t('plaza.feed.likeUnconfirmed')
+              : t('plaza.feed.likeFailed', { reason: likeErrorMessage })
+          }
           action={{ label: t('common.close'), onPress: () => setLikeError(null) }}
         />
       )}

@@ -15,6 +15,7 @@ import { TEXT_SIZES } from 'app/theme/typography';
 
 const MAX_TILE_PICTURE_SIZE = 132;
 const MAX_SOLO_PICTURE_SIZE = 200;
+const SOLO_PICTURE_WIDTH_FRACTION = 0.46;
 
 interface GalleryBirdProps {
   readonly species: Species;
@@ -31,7 +32,7 @@ export function GalleryBird({ species, width, isSolo, greyed }: GalleryBirdProps
   const name = getCommonName(species, useLanguage());
 
   const pictureSize = isSolo
-    ? Math.min(width * 0.46, MAX_SOLO_PICTURE_SIZE)
+    ? Math.min(width * SOLO_PICTURE_WIDTH_FRACTION, MAX_SOLO_PICTURE_SIZE)
     : Math.min(width - SPACING.md, MAX_TILE_PICTURE_SIZE);
   const nameSize = isSolo ? 'title3' : 'footnote';
   const nameWidth = isSolo ? width - pictureSize - SPACING.lg : width - SPACING.xs;

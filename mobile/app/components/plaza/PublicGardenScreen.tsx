@@ -15,6 +15,7 @@ import { GardenScene } from 'app/components/garden/scene/GardenScene';
 import { PageArrows } from 'app/components/garden/scene/PageArrows';
 import { QueryContent } from 'app/components/plaza/QueryContent';
 import { SLOTS_PER_PAGE } from 'app/domain/card';
+import { splitIntoChunks } from 'app/domain/chunks';
 import { useStackNavigation, type ScreenProps } from 'app/navigation/routes';
 import { useServices } from 'app/services';
 
@@ -25,18 +26,17 @@ function PublicGardenPages({ garden }: { readonly garden: PublicGarden }): React
   const [requestedPageIndex, setPageIndex] = useState(0);
 
   const pages = useMemo(() => {
-    const allSpecies = garden.birds.flatMap(
+    const knownSpecies = garden.birds.flatMap(
       (bird) => catalogue.findSpeciesByScientificName(bird.scientificName) ?? [],
     );
-    return Array.from(
-      { length: Math.max(1, Math.ceil(allSpecies.length / SLOTS_PER_PAGE)) },
-      (_, pageIndex) =>
-        allSpecies
-          .slice(pageIndex * SLOTS_PER_PAGE, (pageIndex + 1) * SLOTS_PER_PAGE)
-          .map((species, slot) => ({ species, slot })),
+    if (knownSpecies.length === 0) return [[]];
+    return splitIntoChunks(knownSpecies, SLOTS_PER_PAGE).map((pageSpecies) =>
+      pageSpecies.map((species, slot) => ({ species, slot })),
     );
   }, [catalogue, garden]);
-  const speciesCount = pages.flat().length;
+  const speciesCount = garden.birds.length;
+  // A newer server accepts species that this app's catalogue lacks.
+  const unknownSpeciesCount = speciesCount - pages.flat().length;
   const paging = {
     pageCount: pages.length,
     pageIndex: Math.min(requestedPageIndex, pages.length - 1),
@@ -50,6 +50,9 @@ function PublicGardenPages({ garden }: { readonly garden: PublicGarden }): React
           speciesCount === 0 ? t('plaza.garden.empty') : t('plaza.garden.summary', { total: speciesCount })
         }
       />
+      {unknownSpeciesCount > 0 && (
+        <Banner tone="info" message={t('plaza.garden.unknownSpecies', { total: unknownSpeciesCount })} />
+      )}
       <GardenPager
         {...paging}
         renderPage={(pageIndex, size) => (

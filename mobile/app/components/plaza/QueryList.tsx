@@ -3,12 +3,12 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useIsOnline } from 'app/community/CommunityProvider';
-import { useAction } from 'app/community/useAction';
 import type { ScreenQuery } from 'app/community/useScreenQuery';
 import { AppText } from 'app/components/common/AppText';
 import { Button } from 'app/components/common/Button';
 import { ContentColumn } from 'app/components/common/ContentColumn';
 import { ScrollContent } from 'app/components/common/ScrollContent';
+import { useAction } from 'app/components/common/useAction';
 import { QueryContent } from 'app/components/plaza/QueryContent';
 import { SPACING } from 'app/theme/metrics';
 

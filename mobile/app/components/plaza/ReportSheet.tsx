@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMemberSession } from 'app/community/MemberSessionProvider';
-import { useAction } from 'app/community/useAction';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
+import { useModalAction } from 'app/components/account/useModalAction';
 import { AppText } from 'app/components/common/AppText';
 import { Banner } from 'app/components/common/Banner';
 import { Button } from 'app/components/common/Button';
@@ -23,20 +23,14 @@ export function ReportSheet({ shareId, onDismiss }: ReportSheetProps): ReactElem
   const { t } = useTranslation();
   const showToast = useToast();
   const { actions } = useMemberSession();
-  const [isVisible, setIsVisible] = useState(true);
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
-  const { isPending, error, runAction } = useAction();
+  const { isVisible, isPending, error, runAction, closeModal } = useModalAction();
   const errorMessage = useErrorMessage(error);
 
   async function submitReport(): Promise<void> {
     if (selectedReason === null) return;
     await actions.reportShare(shareId, selectedReason);
-    setIsVisible(false);
     showToast(t('plaza.report.done'));
-  }
-
-  function closeSheet(): void {
-    if (!isPending) setIsVisible(false);
   }
 
   function renderReason(reason: ReportReason): ReactElement {
@@ -70,7 +64,7 @@ export function ReportSheet({ shareId, onDismiss }: ReportSheetProps): ReactElem
     <Sheet
       visible={isVisible}
       title={t('plaza.report.title')}
-      onClose={closeSheet}
+      onClose={closeModal}
       onHidden={onDismiss}
       footer={
         <>

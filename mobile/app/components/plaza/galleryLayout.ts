@@ -5,7 +5,7 @@ import { getCommonName, type Species } from 'app/domain/species';
 
 const MAX_ROW_COUNT = 2;
 
-export interface GalleryLayout {
+interface GalleryLayout {
   readonly picturedSpecies: readonly Species[];
   readonly columnCount: number;
   /** Names of the birds that did not fit, and of those that this app's catalogue lacks. */

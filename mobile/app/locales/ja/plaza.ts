@@ -28,6 +28,7 @@ export const plaza: Translation<typeof zh> = {
     like: 'いいねする、現在{{total}}件',
     unlike: 'いいねを取り消す、現在{{total}}件',
     likeFailed: 'いいねを反映できませんでした。{{reason}}',
+    likeUnconfirmed: 'いいねを反映できたか確認できません。もう一度お試しください。',
     moreActions: '{{nickname}}さんの投稿：その他の操作',
     menuTitle: 'この投稿',
   },
@@ -65,7 +66,8 @@ export const plaza: Translation<typeof zh> = {
   garden: {
     title: '{{nickname}}さんの庭',
     summary: '公開中の{{total}}種です。見てもカードは解放されません。',
-    empty: 'まだ鳥がいません。投稿が審査を通ると、その鳥が枝に止まります。',
+    empty: 'まだ鳥がいません。投稿が審査を通ると、その鳥が枝にとまります。',
+    unknownSpecies: 'うち{{total}}種は、アプリを更新すると表示されます。',
     blockedTitle: 'この人をブロック中です',
     blockedMessage: 'ブロックを解除すると、公開の庭をまた見られます。',
     missingTitle: 'この庭はもうありません',
@@ -83,7 +85,7 @@ export const plaza: Translation<typeof zh> = {
     limitReached: '1回の投稿は{{limit}}種までです。ほかの鳥を選ぶには、選択を減らしてください。',
     clearSelection: 'クリア',
     next: '次へ',
-    noCardsTitle: 'まだカードがありません',
+    noCardsTitle: '投稿できるカードがありません',
     noCardsMessage:
       'マイクで聴いた鳥を確認すると、カードが解放されて投稿できます。バックアップから復元したカードは、もう一度聴くと投稿できます。',
     goListen: '聴いてみる',
@@ -91,7 +93,7 @@ export const plaza: Translation<typeof zh> = {
     placeholder: 'どんな声でしたか？',
     textHint: '巣や希少種の場所は書かないでください。下書きは自動で保存されます。',
     draftNotSaved:
-      '下書きを端末に保存できませんでした。アプリを閉じると失われます。空き容量を確認してください。',
+      '下書きを端末に保存できませんでした。アプリを閉じると失われます。空き容量を確かめてください。',
     previewTitle: '送信される内容のすべて',
     previewNoText: '（公開する文章）',
     neverSent: '録音、メモ、確認日、位置情報、選んでいないカードは送信されません。',
@@ -102,16 +104,21 @@ export const plaza: Translation<typeof zh> = {
     unconfirmed: '送信できたか確認できません。再試行しても二重には投稿されません。',
     pendingTitle: '審査待ちです',
     pendingMessage: '送信しました。審査を通ると、広場とあなたの公開の庭に表示されます。',
+    approvedTitle: 'すでに公開中です',
+    approvedMessage: '同じ内容が審査を通り、広場に表示されています。二重には投稿されていません。',
     openMyShares: '自分の投稿を見る',
   },
   rules: {
     title: 'コミュニティルール',
     enforcement:
       '投稿はすべて公開前に審査されます。ルールに反する投稿は非公開となり、悪質な場合はアカウントを削除します。',
-    locations: { title: '巣や希少種の場所を書かない', body: 'ひとことが、人の殺到や密猟につながります。' },
+    locations: {
+      title: '巣や希少種の場所を書かない',
+      body: 'たったひとことで人が押し寄せ、密猟を招くこともあります。',
+    },
     playback: {
       title: '静かに観察し、鳴き声を流さない',
-      body: '音声や餌で野鳥を誘ったり、追い回したり、それを人に勧めたりしないでください。',
+      body: '音声や餌で野鳥を誘ったり、それを人に勧めたりしないでください。',
     },
     respect: {
       title: '思いやりを持つ',

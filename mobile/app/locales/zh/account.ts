@@ -4,7 +4,7 @@ export const account = {
   signIn: '登录',
   signUp: '注册',
   createAccount: '创建账号',
-  gardenIsLocal: '账号只用于广场。鸟园和笔记只保存在这台手机上，不会随账号同步或迁移。',
+  gardenIsLocal: '账号只用于广场。鸟园和笔记只保存在这台设备上，不会随账号同步或迁移。',
   noRecovery: '密码无法找回。我们不收集手机号和邮箱，请把密码存进密码管理器或记在安全的地方。',
   myGarden: '我的公开鸟园',
   fields: {
@@ -23,12 +23,12 @@ export const account = {
     signedOut: '已退出登录。鸟园和笔记都还在。',
     expired: '登录已失效，刚才的操作没有完成，请重新登录。未发送的草稿会保留。',
     accountDeleted: '账号及其分享、点赞和屏蔽记录已删除。鸟园和笔记都还在。',
-    revocationPending: '这台手机已退出登录。连上服务器后，会自动注销那次登录。',
+    revocationPending: '这台设备已退出登录。连上服务器后，会自动让那次登录失效。',
   },
   consequences: {
     affected: '会有这些变化',
     unaffected: '不受影响',
-    localGarden: '这台手机上的鸟园、鸟卡和笔记',
+    localGarden: '这台设备上的鸟园、鸟卡和笔记',
   },
   myShares: {
     title: '我的分享',
@@ -51,7 +51,7 @@ export const account = {
   blocked: {
     title: '屏蔽名单',
     emptyTitle: '没有屏蔽任何人',
-    emptyMessage: '在广场长按一条分享或点「…」，可以屏蔽它的作者。',
+    emptyMessage: '在广场长按一条分享或轻点“…”，可以屏蔽它的作者。',
   },
   unblock: {
     action: '解除屏蔽',
@@ -104,7 +104,7 @@ export const account = {
   },
   errors: {
     invalid_request: '服务器没有接受这个请求。请把应用更新到最新版本。',
-    unknown_bird: '服务器不认识其中的鸟种。请把应用更新到最新版本。',
+    unknown_bird: '服务器无法识别其中的鸟名。请把应用更新到最新版本。',
     invalid_credentials: '用户名或密码不正确',
     unauthorized: '登录已失效，请重新登录。',
     account_deleted: '这个账号已被删除。',
@@ -118,11 +118,11 @@ export const account = {
     rate_limited: '操作太频繁，请稍后再试。',
     internal_error: '服务器出了问题，请重试。',
     service_unavailable: '服务器暂时不可用，请稍后重试。',
-    offline: '现在没有网络，什么都没有改变。请联网后重试。',
+    offline: '现在没有网络，这次请求没有发出。请联网后重试。',
     network: '连不上服务器，请检查网络后重试。',
     timeout: '服务器没有及时响应，请重试。',
-    invalid_response: '无法读取服务器的回应。请换个网络或更新应用后重试。',
-    device: '没能保存到这台手机。请检查存储空间后重试。',
+    invalid_response: '无法读取服务器的响应。请换个网络或更新应用后重试。',
+    device: '没能保存到这台设备。请检查存储空间后重试。',
   },
   retryAfter: '尝试次数太多，请 {{minutes}} 分钟后再试。',
 } as const;

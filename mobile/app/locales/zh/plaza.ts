@@ -1,6 +1,6 @@
 export const plaza = {
   title: '广场',
-  help: '这里是鸟友们自愿分享、并已通过审核的鸟。点昵称可以看对方的公开鸟园；长按分享或点「…」可以举报或屏蔽。看到别人的鸟不会解锁你的鸟卡。',
+  help: '这里是鸟友们自愿分享、并已通过审核的鸟。轻点昵称可以看对方的公开鸟园；长按分享或轻点“…”可以举报或屏蔽。看到别人的鸟不会解锁你的鸟卡。',
   offline: '广场需要网络连接',
   offlineWithCache: '广场需要网络连接。以下是上次看到的内容。',
   offlineState: {
@@ -13,7 +13,7 @@ export const plaza = {
   shareBirds: '分享我的鸟',
   invitation: {
     title: '看看大家听到了什么鸟',
-    message: '登录后可以浏览广场、点赞和分享。不需要手机号或邮箱，你的鸟园和笔记始终只留在这台手机上。',
+    message: '登录后可以浏览广场、点赞和分享。不需要手机号或邮箱，你的鸟园和笔记也不会上传。',
   },
   feed: {
     emptyTitle: '广场还很安静',
@@ -24,6 +24,7 @@ export const plaza = {
     like: '点赞，现有 {{total}} 个赞',
     unlike: '取消点赞，现有 {{total}} 个赞',
     likeFailed: '点赞没有完成。{{reason}}',
+    likeUnconfirmed: '无法确认点赞是否已更新。请重试。',
     moreActions: '{{nickname}} 的分享：更多操作',
     menuTitle: '这条分享',
   },
@@ -36,7 +37,7 @@ export const plaza = {
   report: {
     action: '举报',
     description: '请管理员查看这条分享',
-    title: '举报的原因',
+    title: '举报原因',
     note: '对方不会知道是谁举报的。',
     submit: '提交举报',
     done: '已举报，管理员会查看',
@@ -55,13 +56,14 @@ export const plaza = {
     done: '已屏蔽',
     hidesShares: '你不会再看到对方的分享和公开鸟园',
     isSilent: '对方不会收到通知，仍能看到你的分享',
-    isReversible: '随时可以在「账号」里解除屏蔽',
+    isReversible: '随时可以在“账号”里解除屏蔽',
     unconfirmed: '无法确认是否已经屏蔽。请重试。',
   },
   garden: {
     title: '{{nickname}} 的鸟园',
     summary: '公开分享了 {{total}} 种。浏览不会解锁你的鸟卡。',
     empty: '枝头还空着。分享通过审核后，其中的鸟会出现在这里。',
+    unknownSpecies: '其中 {{total}} 种需要更新应用才能显示。',
     blockedTitle: '你已屏蔽这位鸟友',
     blockedMessage: '解除屏蔽后，可以再看到对方的公开鸟园。',
     missingTitle: '这座鸟园不在了',
@@ -96,15 +98,17 @@ export const plaza = {
     unconfirmed: '无法确认是否已经提交。请重试，不会重复发布。',
     pendingTitle: '等待审核',
     pendingMessage: '已提交。通过审核后，它会出现在广场和你的公开鸟园里。',
+    approvedTitle: '已经公开',
+    approvedMessage: '同样的内容已通过审核，就在广场上，没有重复发布。',
     openMyShares: '查看我的分享',
   },
   rules: {
     title: '社区规则',
-    enforcement: '每条分享都会先经过审核。违反规则的分享不会公开或会被撤下，情节严重的账号会被移除。',
+    enforcement: '每条分享都会先经过审核。违反规则的分享不会公开或会被撤下，情节严重的账号会被删除。',
     locations: { title: '不公开巢址和珍稀鸟类的位置', body: '一句话就可能引来围观和盗猎。' },
-    playback: { title: '安静观察，不播放鸟鸣', body: '不用录音或食物诱鸟，也不鼓励别人这样做。' },
+    playback: { title: '安静观察，不播放鸟鸣', body: '不以录音或食物诱鸟，也不鼓励别人这样做。' },
     respect: { title: '友善待人', body: '不辱骂、骚扰或歧视他人，不发布任何人的个人信息。昵称也一样。' },
     relevance: { title: '只聊鸟', body: '不发广告、违法内容，也不重复刷屏。' },
-    honesty: { title: '如实分享', body: '识别可能有误。「已解锁」不是野外目击的证明，也不是科学记录。' },
+    honesty: { title: '如实分享', body: '识别可能有误。“已解锁”不是野外遇见的证明，也不是科学记录。' },
   },
 } as const;

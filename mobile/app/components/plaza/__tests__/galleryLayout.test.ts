@@ -6,7 +6,7 @@ function layoutInFourColumns(birds: readonly { scientificName: string }[]) {
   return layoutGallery(sentBirds, fixtureCatalogue, 'ja', 4);
 }
 
-it.each([
+test.each([
   [1, 1],
   [4, 4],
   [5, 3],
@@ -16,14 +16,14 @@ it.each([
   expect(layoutInFourColumns(NUMBERED_SPECIES.slice(0, birdCount)).columnCount).toBe(columnCount);
 });
 
-it('pictures illustrated species first', () => {
+test('pictures illustrated species first', () => {
   expect(layoutInFourColumns([...NUMBERED_SPECIES.slice(0, 20), BULBUL]).picturedSpecies[0]).toBe(BULBUL);
 });
 
-it("names the birds after the second row in the viewer's language", () => {
+test("names the birds after the second row in the viewer's language", () => {
   expect(layoutInFourColumns(NUMBERED_SPECIES.slice(0, 10)).remainingNames).toEqual(['トリ8', 'トリ9']);
 });
 
-it("uses the sender's name for a bird that the catalogue lacks", () => {
+test("uses the sender's name for a bird that the catalogue lacks", () => {
   expect(layoutInFourColumns([{ scientificName: 'Avis nova' }]).remainingNames).toEqual(['sent name']);
 });

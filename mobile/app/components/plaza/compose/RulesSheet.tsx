@@ -1,8 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAction } from 'app/community/useAction';
 import { useErrorMessage } from 'app/components/account/useErrorMessages';
+import { useModalAction } from 'app/components/account/useModalAction';
 import { Banner } from 'app/components/common/Banner';
 import { Button } from 'app/components/common/Button';
 import { Sheet } from 'app/components/common/Sheet';
@@ -13,34 +13,22 @@ import { SPACING } from 'app/theme/metrics';
 interface RulesSheetProps {
   readonly onSubmit: () => Promise<void>;
   /** Called once the sheet is off screen, for the parent to unmount it. */
-  readonly onDismiss: (isSubmitted: boolean) => void;
+  readonly onDismiss: () => void;
 }
 
 /** The last step of every share. It opens on mount, with the checkbox cleared. */
 export function RulesSheet({ onSubmit, onDismiss }: RulesSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(true);
   const [isAccepted, setIsAccepted] = useState(false);
-  const isSubmitted = useRef(false);
-  const { isPending, error, runAction } = useAction();
+  const { isVisible, isPending, error, runAction, closeModal } = useModalAction();
   const errorMessage = useErrorMessage(error, t('plaza.compose.unconfirmed'));
-
-  async function submitShare(): Promise<void> {
-    await onSubmit();
-    isSubmitted.current = true;
-    setIsVisible(false);
-  }
-
-  function closeSheet(): void {
-    if (!isPending) setIsVisible(false);
-  }
 
   return (
     <Sheet
       visible={isVisible}
       title={t('plaza.rules.title')}
-      onClose={closeSheet}
-      onHidden={() => onDismiss(isSubmitted.current)}
+      onClose={closeModal}
+      onHidden={onDismiss}
       footer={
         <>
           {errorMessage !== null && (
@@ -53,9 +41,9 @@ export function RulesSheet({ onSubmit, onDismiss }: RulesSheetProps): ReactEleme
           <CheckboxRow label={t('plaza.compose.acceptRules')} checked={isAccepted} onChange={setIsAccepted} />
           <Button
             label={errorMessage === null ? t('plaza.compose.submit') : t('common.retry')}
-            disabled={!isAccepted || !isVisible}
+            disabled={!isAccepted}
             busy={isPending}
-            onPress={() => void runAction(submitShare)}
+            onPress={() => void runAction(onSubmit)}
           />
         </>
       }

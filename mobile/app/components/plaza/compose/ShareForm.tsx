@@ -1,4 +1,4 @@
-import { countCharacters, LIMITS, normalizeText, type Bird } from '@songbough/contract';
+import { countCharacters, LIMITS, normalizeText, type OwnShare } from '@songbough/contract';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ import { BAR_MAX_FONT_SCALE, SPACING } from 'app/theme/metrics';
 interface ShareFormProps {
   readonly requestedSpeciesIds: readonly SpeciesId[] | undefined;
   readonly onDraftReplaced: () => void;
-  readonly onSubmitted: (birds: readonly Bird[]) => void;
+  readonly onSubmitted: (share: OwnShare) => void;
 }
 
 export function ShareForm({
@@ -43,6 +43,7 @@ export function ShareForm({
   const [speciesIds, typedText] = useWatch({ control: form.control, name: ['speciesIds', 'publicText'] });
   const [step, setStep] = useState<'birds' | 'text'>(speciesIds.length > 0 ? 'text' : 'birds');
   const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
+  const [submittedShare, setSubmittedShare] = useState<OwnShare | null>(null);
 
   // A selected card can be deleted in another tab while this form is open.
   const selectedIds = speciesIds.filter((speciesId) => shareableSpeciesIds.includes(speciesId));
@@ -74,7 +75,7 @@ export function ShareForm({
   }
 
   async function submitShare(): Promise<void> {
-    await actions.submitShare({ birds, publicText });
+    setSubmittedShare(await actions.submitShare({ birds, publicText }));
     onRulesAccepted(RULES_VERSION);
   }
 
@@ -150,7 +151,7 @@ export function ShareForm({
       {isRulesSheetOpen && (
         <RulesSheet
           onSubmit={submitShare}
-          onDismiss={(isSubmitted) => (isSubmitted ? onSubmitted(birds) : setIsRulesSheetOpen(false))}
+          onDismiss={() => (submittedShare ? onSubmitted(submittedShare) : setIsRulesSheetOpen(false))}
         />
       )}
     </>

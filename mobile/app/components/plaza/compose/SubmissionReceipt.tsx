@@ -1,4 +1,4 @@
-import type { Bird } from '@songbough/contract';
+import type { OwnShare } from '@songbough/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +13,13 @@ import { SPACING } from 'app/theme/metrics';
 /** One row, which keeps the title on screen on a small phone. */
 const MAX_PICTURE_COUNT = 3;
 
-/** Confirms that a share of `birds` is pending review. */
-export function SubmissionReceipt({ birds }: { readonly birds: readonly Bird[] }): ReactElement {
+/** Confirms a submission. The server answers a repeated one with the existing share, which may be approved. */
+export function SubmissionReceipt({ share }: { readonly share: OwnShare }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  useAnnouncement(t('plaza.compose.pendingTitle'));
+  const isApproved = share.status === 'approved';
+  const title = t(isApproved ? 'plaza.compose.approvedTitle' : 'plaza.compose.pendingTitle');
+  useAnnouncement(title);
 
   function closeScreen(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -28,11 +30,11 @@ export function SubmissionReceipt({ birds }: { readonly birds: readonly Bird[] }
       <EmptyState
         artwork={
           <View style={styles.gallery}>
-            <BirdGallery birds={birds.slice(0, MAX_PICTURE_COUNT)} />
+            <BirdGallery birds={share.birds.slice(0, MAX_PICTURE_COUNT)} />
           </View>
         }
-        title={t('plaza.compose.pendingTitle')}
-        message={t('plaza.compose.pendingMessage')}
+        title={title}
+        message={t(isApproved ? 'plaza.compose.approvedMessage' : 'plaza.compose.pendingMessage')}
         action={{ label: t('plaza.compose.openMyShares'), onPress: () => navigation.popTo('MyShares') }}
       >
         <Button variant="plain" label={t('common.done')} onPress={closeScreen} />
