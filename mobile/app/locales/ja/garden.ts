@@ -21,7 +21,7 @@ export const garden: Translation<typeof zh> = {
     position: '{{total}}ページ中{{page}}ページ目',
   },
   share: {
-    title: 'このページを共有',
+    title: 'ページを共有',
     image: '画像を作る',
     imageDescription: 'このページを一枚の花鳥画にします',
     plaza: '広場に投稿',
