@@ -1,7 +1,8 @@
 // Expo transpiles this file alone; tsx loads the TypeScript modules that it imports.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { isReleaseBuild, LINK_SCHEME, parseBuildConfig } from './app/buildConfig';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import { getBuildNumber, isReleaseBuild, LINK_SCHEME, parseBuildConfig } from './app/buildConfig';
 import { common as ja } from './app/locales/ja/common';
 import { common as zh } from './app/locales/zh/common';
 import { PALETTES } from './app/theme/palette';
@@ -9,6 +10,8 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.songbough';
 const GENERATED_DIRECTORY = './app/assets/generated';
+/** LiteRT 1.4.0 is loaded at launch and links `strtod_l`, which Android 7 lacks. */
+const ANDROID_MIN_SDK_VERSION = 26;
 
 function createSystemStrings({
   appName,
@@ -22,6 +25,16 @@ function createSystemStrings({
     },
     android: { app_name: appName },
   };
+}
+
+/** By default Android recreates the activity when the font size changes, which discards unsaved input. */
+function withFontScaleHandling(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (mod) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
+    const configChanges = new Set(attributes['android:configChanges']?.split('|')).add('fontScale');
+    attributes['android:configChanges'] = [...configChanges].join('|');
+    return mod;
+  });
 }
 
 const isRelease = isReleaseBuild(process.env);
@@ -42,6 +55,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(getBuildNumber(version)),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     privacyManifests: { NSPrivacyTracking: false },
@@ -52,6 +66,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: getBuildNumber(version),
     // The garden is local: it does not go to the user's cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -66,11 +81,16 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Registers the icon font with iOS, so that the first frame has its icons.
+    '@react-native-vector-icons/material-design-icons',
     [
       'expo-audio',
       { microphonePermission: zh.permissionPrompts.microphone, enableBackgroundPlayback: false },
     ],
+    ['expo-build-properties', { android: { minSdkVersion: ANDROID_MIN_SDK_VERSION } }],
     ['expo-dev-client', { addGeneratedScheme: !isRelease }],
+    // A right-to-left device language would mirror the birds' positions but not the painted tree.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-media-library',
       {
@@ -96,4 +116,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withFontScaleHandling(config);

@@ -38,6 +38,15 @@ export function isReleaseBuild(environment: Environment): boolean {
   return environment.APP_VARIANT === 'release';
 }
 
+/** Returns an integer that increases with `version`, as the stores require of each upload. */
+export function getBuildNumber(version: string): number {
+  if (!/^\d{1,3}(\.\d{1,3}){2}$/.test(version)) {
+    throw new Error(`version must be major.minor.patch with each part under 1000; it is "${version}"`);
+  }
+  const [major, minor, patch] = version.split('.').map(Number);
+  return major * 1_000_000 + minor * 1000 + patch;
+}
+
 /** Throws an error that names each missing or invalid variable of `environment`. */
 export function parseBuildConfig(environment: Environment, version: string): BuildConfig {
   const schema = isReleaseBuild(environment) ? releaseEnvironment : developmentEnvironment;

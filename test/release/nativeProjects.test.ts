@@ -1,14 +1,17 @@
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getBuildNumber } from 'app/buildConfig';
+import { RESOURCES } from 'app/locales/resources';
 import { execa } from 'execa';
 import { AndroidConfig } from 'expo/config-plugins.js';
 import plist from 'plist';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { RESOURCES } from 'app/locales/resources';
+import { version } from '../../mobile/package.json';
 import { resolveRepositoryPath } from '../../model/assets/paths';
 import { listFiles, MOBILE_DIRECTORY, runExpoForRelease } from './releaseBuild';
 
+const BUILD_NUMBER = getBuildNumber(version);
 const LOCALES = [
   { iosDirectory: 'zh-Hans.lproj', androidDirectory: 'values-b+zh+Hans', strings: RESOURCES.zh.common },
   { iosDirectory: 'ja.lproj', androidDirectory: 'values-b+ja', strings: RESOURCES.ja.common },
@@ -55,6 +58,14 @@ describe('iOS', () => {
     );
   });
 
+  test('registers the icon font', async () => {
+    expect((await readInfoPlist()).UIAppFonts).toEqual(['MaterialDesignIcons.ttf']);
+  });
+
+  test('has the build number of its version', async () => {
+    expect((await readInfoPlist()).CFBundleVersion).toBe(String(BUILD_NUMBER));
+  });
+
   test('has no background mode', async () => {
     expect((await readInfoPlist()).UIBackgroundModes).toBeUndefined();
   });
@@ -75,7 +86,8 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
+    AndroidConfig.Manifest;
   let appManifest: AndroidConfig.Manifest.AndroidManifest;
   /** The app's manifest and those that Gradle merges into it from the linked libraries. */
   let manifests: AndroidConfig.Manifest.AndroidManifest['manifest'][];
@@ -136,6 +148,25 @@ describe('Android', () => {
 
   test('allows no cleartext traffic, libraries included', () => {
     expect(JSON.stringify(manifests)).not.toMatch(/usesCleartextTraffic":"true|networkSecurityConfig/);
+  });
+
+  test('requires Android 8, the first on which LiteRT loads', async () => {
+    expect(await readProjectFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  test('has the build number of its version', async () => {
+    expect(await readProjectFile('android/app/build.gradle')).toContain(`versionCode ${BUILD_NUMBER}\n`);
+  });
+
+  test.each(['uiMode', 'fontScale', 'locale'])('keeps its activity when %s changes', (configChange) => {
+    const configChanges = getMainActivityOrThrow(appManifest).$['android:configChanges'];
+    expect(configChanges?.split('|')).toContain(configChange);
+  });
+
+  test('is not mirrored by a right-to-left device language', async () => {
+    expect(await readProjectFile('android/app/src/main/res/values/strings.xml')).toMatch(
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
   });
 
   test('keeps the garden out of cloud backups', () => {

@@ -1,4 +1,4 @@
-import { parseBuildConfig } from 'app/buildConfig';
+import { getBuildNumber, parseBuildConfig } from 'app/buildConfig';
 
 const RELEASE_ENVIRONMENT = {
   APP_VARIANT: 'release',
@@ -35,4 +35,16 @@ test.each([
   [{ APP_VARIANT: 'production' }, 'APP_VARIANT must be "development" or "release"'],
 ])('rejects the release configuration %p', (overrides, expectedMessage) => {
   expect(() => parseBuildConfig({ ...RELEASE_ENVIRONMENT, ...overrides }, '1.0.0')).toThrow(expectedMessage);
+});
+
+test.each([
+  ['1.0.0', '1.0.1'],
+  ['1.0.999', '1.1.0'],
+  ['1.999.999', '2.0.0'],
+])('the build number increases from version %s to %s', (earlierVersion, laterVersion) => {
+  expect(getBuildNumber(laterVersion)).toBeGreaterThan(getBuildNumber(earlierVersion));
+});
+
+test.each(['1.0', '1.0.1000', '1.0.0-beta.1'])('version %s has no build number', (version) => {
+  expect(() => getBuildNumber(version)).toThrow(`it is "${version}"`);
 });
