@@ -8,6 +8,8 @@ import { encodeWav } from '../encodeWav';
 
 const SAMPLES = [0, 0.5, -0.5, -1];
 const EXPECTED = { channels: [Float32Array.from(SAMPLES)], sampleRate: 44_100 };
+const BLOCK_ALIGN_OFFSET = 32;
+const BITS_PER_SAMPLE_OFFSET = 34;
 const DATA_SIZE_OFFSET = 40;
 
 function writeWav(bitDepth: string, samples: number[] | number[][], channelCount = 1) {
@@ -80,6 +82,42 @@ describe('WAV', () => {
       expect(await decodeAudio(wav)).toEqual(EXPECTED);
     },
   );
+
+  test('takes the data size of an RF64 file from its ds64 chunk', async () => {
+    const wav = write16BitWav();
+    const sizes = BigUint64Array.of(0n, BigInt(wav.readUInt32LE(DATA_SIZE_OFFSET)), 0n);
+    wav.write('RF64');
+    wav.writeUInt32LE(0xffffffff, DATA_SIZE_OFFSET);
+    const bytes = Buffer.concat([
+      wav.subarray(0, 12),
+      createChunk('ds64', Buffer.from(sizes.buffer)),
+      wav.subarray(12),
+      createChunk('iXML', Buffer.from('tags')),
+    ]);
+    expect(await decodeAudio(bytes)).toEqual(EXPECTED);
+  });
+
+  test('skips an ID3 tag before the RIFF header', async () => {
+    const tagHeader = Buffer.concat([Buffer.from('ID3'), Buffer.of(3, 0, 0, 0, 0, 1, 2)]);
+    expect(await decodeAudio(Buffer.concat([tagHeader, Buffer.alloc(130), write16BitWav()]))).toEqual(
+      EXPECTED,
+    );
+  });
+
+  test('decodes 24-bit samples that are padded to four bytes', async () => {
+    const wav = writeWav(
+      '32',
+      SAMPLES.map((sample) => sample * 2 ** 23),
+    );
+    wav.writeUInt16LE(24, BITS_PER_SAMPLE_OFFSET);
+    expect(await decodeAudio(wav)).toEqual(EXPECTED);
+  });
+
+  test("ignores a stereo block size in a 16-bit mono file's header", async () => {
+    const wav = write16BitWav();
+    wav.writeUInt16LE(4, BLOCK_ALIGN_OFFSET);
+    expect(await decodeAudio(wav)).toEqual(EXPECTED);
+  });
 
   test('keeps the whole samples of a truncated file', async () => {
     const { channels } = await decodeAudio(write16BitWav().subarray(0, -1));
