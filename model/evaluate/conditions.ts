@@ -18,6 +18,9 @@ const LOUD_NOISE_DB = 10;
 const QUIET_NOISE_DB = -6;
 const AMBIENT_CATEGORIES = ['wind', 'rain', 'engine', 'train'];
 const GAUSSIAN_CLIP_COUNT = 40;
+const HUM_CLIP_COUNT = 12;
+const DITHER_CLIP_COUNT = 4;
+const HUM_RMS = 0.1;
 const RMS_LEVELS = [0.2, 0.02, 0.002, 0.0002];
 
 export interface Trial {
@@ -80,7 +83,7 @@ function generateGaussianTrial(trialIndex: number, random: Random): Float32Array
 
 /** Hum at 50 or 60 Hz over white noise that is 10 dB quieter in each pair of trials. */
 function generateHumTrial(trialIndex: number, random: Random): Float32Array {
-  const hum = scaleToRms(generateHum(RECORDING_SAMPLE_COUNT, trialIndex % 2 === 0 ? 50 : 60), 0.1);
+  const hum = scaleToRms(generateHum(RECORDING_SAMPLE_COUNT, trialIndex % 2 === 0 ? 50 : 60), HUM_RMS);
   const noise = generateNoise(RECORDING_SAMPLE_COUNT, NOISE_EXPONENTS.white, random);
   return mixIntoBackground(hum, noise, -10 * Math.floor(trialIndex / 2));
 }
@@ -104,7 +107,9 @@ export function createConditions(clips: readonly LabelledClip[]): Condition[] {
     createClipCondition('short-calls', calls, embedInQuietPinkNoise),
     createClipCondition('no-bird', nonBirds, (samples) => samples),
     createSyntheticCondition('gaussian-noise', GAUSSIAN_CLIP_COUNT, generateGaussianTrial),
-    createSyntheticCondition('hum', 12, generateHumTrial),
-    createSyntheticCondition('dither', 4, (_, random) => generateDither(RECORDING_SAMPLE_COUNT, random)),
+    createSyntheticCondition('hum', HUM_CLIP_COUNT, generateHumTrial),
+    createSyntheticCondition('dither', DITHER_CLIP_COUNT, (_, random) =>
+      generateDither(RECORDING_SAMPLE_COUNT, random),
+    ),
   ].filter(({ trials }) => trials.length > 0);
 }

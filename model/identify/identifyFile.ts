@@ -4,6 +4,7 @@ import { recognizeClip, type ClipFile } from 'app/recognition/importClip';
 import { nodeAudioDecoder } from '../audio/decodeAudio';
 import type { LoadedModel } from './loadModel';
 
+const SCORE_DECIMAL_COUNT = 4;
 const LIMITS_MESSAGE = 'Clip must be 3–30 s and under 20 MB';
 
 const CLIP_ERROR_MESSAGES: Readonly<Record<ClipErrorReason, string>> = {
@@ -17,11 +18,6 @@ const CLIP_ERROR_MESSAGES: Readonly<Record<ClipErrorReason, string>> = {
 export type FileOutcome =
   | { readonly candidates: readonly { readonly scientificName: string; readonly score: number }[] }
   | { readonly error: string };
-
-/** Compares names, because tsx loads the app's modules twice: for `import` and for their own `require`. */
-function isClipError(error: unknown): error is ClipError {
-  return error instanceof Error && error.name === 'ClipError';
-}
 
 async function openClipFile(filePath: string): Promise<ClipFile> {
   const { size } = await stat(filePath).catch((cause: unknown) => {
@@ -42,11 +38,13 @@ export async function identifyFile(filePath: string, model: LoadedModel): Promis
     return {
       candidates: candidates.map(({ speciesId, score }) => ({
         scientificName: model.catalogue.getSpecies(speciesId).scientificName,
-        score: Number(score.toFixed(4)),
+        score: Number(score.toFixed(SCORE_DECIMAL_COUNT)),
       })),
     };
   } catch (error) {
     const message = getErrorMessage(error);
-    return { error: isClipError(error) ? `${CLIP_ERROR_MESSAGES[error.reason]}: ${message}` : message };
+    return {
+      error: error instanceof ClipError ? `${CLIP_ERROR_MESSAGES[error.reason]}: ${message}` : message,
+    };
   }
 }

@@ -15,13 +15,13 @@ export interface WindowPosition {
   readonly startSec: number;
   /** True for the window that ends at the recording's last sample. */
   readonly isLast: boolean;
-  /** False when the only sound is at an edge of the window, where the model hears a fragment of it. */
+  /** False when the only sound is at an edge of the window, which holds only a fragment of it. */
   readonly hasCentralActivity: boolean;
 }
 
 /**
  * Chooses the hop from the scores so far. Overlapping windows find faint and short calls but add wrong
- * candidates, so they are spent on doubtful birds, not on a bird already identified or on a non-bird sound.
+ * candidates, so they are used after a low bird score, not after a high one or a non-bird sound.
  */
 export interface WindowSchedule {
   shouldScore(window: WindowPosition): boolean;
@@ -31,8 +31,8 @@ export interface WindowSchedule {
 function selectHopSec({ birdScore, otherSoundScore }: WindowScores, bestBirdScore: number): number {
   if (bestBirdScore >= MIN_CONFIDENT_BIRD_SCORE) return MAX_HOP_SEC;
   if (otherSoundScore > Math.max(birdScore, MIN_OTHER_SOUND_SCORE)) return MAX_HOP_SEC;
-  const isDoubtful = birdScore >= MIN_POSSIBLE_BIRD_SCORE && bestBirdScore < MIN_PROBABLE_BIRD_SCORE;
-  return isDoubtful ? MIN_HOP_SEC : DEFAULT_HOP_SEC;
+  const isUncertain = birdScore >= MIN_POSSIBLE_BIRD_SCORE && bestBirdScore < MIN_PROBABLE_BIRD_SCORE;
+  return isUncertain ? MIN_HOP_SEC : DEFAULT_HOP_SEC;
 }
 
 export function createWindowSchedule(): WindowSchedule {

@@ -122,6 +122,7 @@ describe('result', () => {
     [0, 48_000],
     [0.25, 48_000],
     [-1, 44_100],
+    [NaN, 48_000],
   ])('of the constant %d at %i Hz has no signal and no candidates', async (value, sampleRate) => {
     const result = await recognizeBuffers(wrapMono(new Float32Array(4 * sampleRate).fill(value), sampleRate));
     expect(result).toMatchObject({ hasSignal: false, candidates: [] });

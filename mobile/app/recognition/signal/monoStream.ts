@@ -11,7 +11,7 @@ export interface MonoStream {
   appendAudio(audio: PcmAudio): void;
   /** Ends the stream and emits its remaining samples. */
   flushOutput(): void;
-  /** Returns false while every emitted input sample has had the same value. */
+  /** Returns false while every finite input sample emitted has had the same value. */
   hasSignal(): boolean;
 }
 
@@ -29,8 +29,8 @@ export function createMonoStream(format: PcmAudio, onSamples: (samples: Float32A
   function emitBlock(): void {
     const mono = downmixChannels(block.map((channel) => channel.subarray(0, bufferedCount)));
     bufferedCount = 0;
-    firstSample ??= mono[0];
-    hasSignal ||= mono.some((sample) => sample !== firstSample);
+    firstSample ??= mono.find(Number.isFinite);
+    hasSignal ||= mono.some((sample) => sample !== firstSample && Number.isFinite(sample));
     onSamples(resampler.resampleBlock(mono));
   }
 

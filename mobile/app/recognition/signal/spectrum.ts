@@ -40,6 +40,7 @@ function decimateSamples(
 ): void {
   for (let index = startIndex; index < endIndex; index++) {
     const first = 2 * index;
+    // The half-band kernel [−1, 0, 9, 16, 9, 0, −1] / 32.
     output[index] =
       0.5 * input[first + 3] +
       0.28125 * (input[first + 2] + input[first + 4]) -

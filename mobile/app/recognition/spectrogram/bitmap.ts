@@ -33,14 +33,14 @@ function encodePalette(): string {
 function encodeHeaders(width: number, height: number): string {
   const view = new DataView(new ArrayBuffer(PALETTE_OFFSET));
   view.setUint16(0, 0x4d42, true); // "BM"
-  view.setUint32(2, PIXEL_OFFSET + width * height, true);
+  view.setUint32(2, PIXEL_OFFSET + width * height, true); // File size
   view.setUint32(10, PIXEL_OFFSET, true);
   view.setUint32(14, INFO_HEADER_SIZE, true);
   view.setInt32(18, width, true);
   view.setInt32(22, height, true);
   view.setUint16(26, 1, true); // Planes
   view.setUint16(28, 8, true); // Bits per pixel
-  view.setUint32(34, width * height, true);
+  view.setUint32(34, width * height, true); // Image size
   view.setUint32(46, COLOR_COUNT, true);
   return encodeBinaryString(new Uint8Array(view.buffer));
 }

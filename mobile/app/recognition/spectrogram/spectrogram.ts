@@ -37,6 +37,7 @@ export interface Spectrogram {
 }
 
 function drawBand(levels: Float32Array, paleDb: number, rangeDb: number, intensities: Uint8Array): void {
+  // An interpreter reads a local faster than an import.
   const maxIntensity = MAX_INTENSITY;
   const scale = maxIntensity / rangeDb;
   for (let index = 0, length = levels.length; index < length; index++) {
