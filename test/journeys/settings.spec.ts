@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { RESOURCES } from 'app/locales/resources';
 import { getButton, ja, openApp, openTab, restartApp } from './support/app';
-import { auditScreen } from './support/audit';
+import { AUDIT_VARIANTS, auditScreen } from './support/audit';
 import { VIEWPORTS } from './support/browser';
 
 test('switching the language renames the birds on a screen that is already open', async ({ page }) => {
@@ -27,10 +27,7 @@ test('the selected language survives a restart', async ({ page }) => {
   await expect(page.getByRole('heading', { name: ja.common.tabs.listen, exact: true })).toBeVisible();
 });
 
-for (const [language, colorScheme] of [
-  ['zh', 'light'],
-  ['ja', 'dark'],
-] as const) {
+for (const { language, colorScheme } of AUDIT_VARIANTS) {
   test(`settings, help and licences pass the audit in ${language}, ${colorScheme}`, async ({ page }) => {
     const { common, help, licences, settings } = RESOURCES[language];
     const articleTitles = [...Object.values(help), ...Object.values(licences)].map(({ title }) => title);

@@ -25,6 +25,11 @@ async function readExport(platform: string) {
   return { bundlePath: path.join(outputDirectory, bundle), assets };
 }
 
+async function readSourceMap(platform: string): Promise<{ sources: string[]; sourcesContent: string[] }> {
+  const { bundlePath } = await readExport(platform);
+  return JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
+}
+
 /** Expo names an exported asset by the MD5 of its content. */
 async function countExportedFiles(platform: string, filePaths: string[]) {
   const { assets } = await readExport(platform);
@@ -66,8 +71,7 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
   });
 
   test('holds no development or test module', async () => {
-    const { bundlePath } = await readExport(platform);
-    const { sources }: { sources: string[] } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
+    const { sources } = await readSourceMap(platform);
     const forbiddenPath = /^\/(dev|test|model|server)\/|__tests__|react-native-web|@litertjs/;
 
     expect(sources).toContain('/mobile/index.ts');
@@ -75,10 +79,12 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
   });
 
   test('holds no test login', async () => {
-    const bytecode = await readFile((await readExport(platform)).bundlePath);
+    const { sourcesContent } = await readSourceMap(platform);
+    const words = new Set(sourcesContent.join('\n').match(/[\w-]+/g));
     const credentials = [SAMPLE_PASSWORD, ...SAMPLE_MEMBERS.map((member) => member.username)];
 
-    expect(credentials.filter((credential) => bytecode.includes(credential))).toEqual([]);
+    expect(words.has('createCommunityAdapters')).toBe(true);
+    expect(credentials.filter((credential) => words.has(credential))).toEqual([]);
   });
 });
 

@@ -57,6 +57,11 @@ export async function openTab(page: Page, tab: keyof typeof zh.common.tabs): Pro
     .click();
 }
 
+/** Fills the `{{name}}` variables of a locale string. */
+export function formatString(template: string, values: Record<string, string | number>): string {
+  return template.replace(/{{(\w+)}}/g, (_, name) => String(values[name]));
+}
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }

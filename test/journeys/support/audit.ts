@@ -2,6 +2,12 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { MIN_TARGET_SIZE } from 'app/theme/metrics';
 
+/** Two runs that cover both languages and both palettes. */
+export const AUDIT_VARIANTS = [
+  { language: 'zh', colorScheme: 'light' },
+  { language: 'ja', colorScheme: 'dark' },
+] as const;
+
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     // Inactive tabs and decorations are hidden from a phone's screen reader, which has no Tab order to trap.
