@@ -1,10 +1,10 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 import { dependencyRules } from './lint/dependencies.mjs';
 import { phoneRuntimeRules } from './lint/phoneRuntime.mjs';
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'playwright.config.mts', 'vitest.config.mts'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'playwright.config.ts', 'vitest.config.ts'];
 
 export default defineConfig(
   globalIgnores([
@@ -36,7 +36,7 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['**/*.{ts,tsx,mts}'], rules: mergeRules(typescriptEslint.configs.recommended) },
+  { files: ['**/*.{ts,tsx}'], rules: mergeRules(typescriptEslint.configs.recommended) },
   {
     name: 'source',
     files: ['**/*.{ts,tsx}'],
@@ -59,7 +59,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },

@@ -1,6 +1,6 @@
 // Runs before `npm test`, so that a missing prerequisite is reported at once and by name.
-import { describeError } from '../server/src/describeError';
 import { createDatabase, dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../dev/scripts/database';
+import { describeError } from '../server/src/describeError';
 import { findChromium } from './journeys/support/findChromium';
 
 async function checkPostgres(): Promise<void> {

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
+import { type CardSeed, seedDatabase } from 'app/__tests__/support/seedDatabase';
 import type { Database } from 'app/adapters/database';
 import type { Card } from 'app/domain/card';
 import type { Settings } from 'app/domain/settings';
 import { RESOURCES } from 'app/locales/resources';
 import { selectAllCards } from 'app/storage/cardTable';
-import { type CardSeed, seedDatabase } from 'app/__tests__/support/seedDatabase';
 
 export const { zh, ja } = RESOURCES;
 
