@@ -42,7 +42,8 @@ beforeAll(() => {
 });
 
 beforeEach(async () => {
-  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main')!;
+  // Expo first registers a placeholder under the same name.
+  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main')!;
   const RootComponent = getRootComponent();
   render(<RootComponent />);
   await screen.findAllByRole('heading');
