@@ -14,7 +14,7 @@ const MAX_PROBED_DURATION_SEC = 4 * MAX_CLIP_DURATION_SEC;
 /** Audio is processed in chunks of this duration, and the time slice is checked after each. */
 const CHUNK_DURATION_SEC = 0.05;
 /** A React Native timer fires on the next frame, so shorter time slices would mostly wait. */
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 14;
 
 export interface ClipFile {
   readonly byteCount: number;

@@ -4,12 +4,12 @@ import { SAMPLE_RATE } from 'app/recognition/classifier';
 const MAX_MODEL_FREQUENCY_HZ = 15_000;
 const MIN_FULL_BAND_RATE = 44_100;
 /** Start of the stopband, as a fraction of an input rate below `MIN_FULL_BAND_RATE`. */
-const LOW_RATE_STOPBAND_FRACTION = 0.6;
+const LOW_RATE_STOPBAND_FRACTION = 0.62;
 const STOPBAND_ATTENUATION_DB = 61;
 /** Bounds the time to design the kernels. A rate that needs more phases uses the nearest earlier one. */
 const MAX_PHASE_COUNT = 320;
 /** The convolution loop is unrolled by this factor, because Hermes interprets it. */
-const TAPS_PER_ITERATION = 4;
+const TAPS_PER_ITERATION = 8;
 
 /** Converts a stream to `SAMPLE_RATE` without delaying it. */
 export interface Resampler {
@@ -114,10 +114,21 @@ function convolveKernels(
       const tap1 = kernel[tapIndex + 1];
       const tap2 = kernel[tapIndex + 2];
       const tap3 = kernel[tapIndex + 3];
+      const tap4 = kernel[tapIndex + 4];
+      const tap5 = kernel[tapIndex + 5];
+      const tap6 = kernel[tapIndex + 6];
+      const tap7 = kernel[tapIndex + 7];
       let index = Math.floor(position / SAMPLE_RATE) + tapIndex;
       for (let outputIndex = firstOutputIndex; outputIndex < outputCount; outputIndex += outputPeriod) {
         output[outputIndex] +=
-          tap0 * input[index] + tap1 * input[index + 1] + tap2 * input[index + 2] + tap3 * input[index + 3];
+          tap0 * input[index] +
+          tap1 * input[index + 1] +
+          tap2 * input[index + 2] +
+          tap3 * input[index + 3] +
+          tap4 * input[index + 4] +
+          tap5 * input[index + 5] +
+          tap6 * input[index + 6] +
+          tap7 * input[index + 7];
         index += inputPeriod;
       }
     }

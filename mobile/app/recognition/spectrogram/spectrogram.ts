@@ -10,6 +10,8 @@ const MAX_FREQUENCY_HZ = 11_000;
 const AXIS_CORNER_HZ = 3000;
 /** Keeps the logarithm of digital silence finite. */
 const MIN_POWER = 1e-20;
+/** Levels are stored as integers, which are faster to compare without a JIT. */
+const LEVELS_PER_DB = 100;
 /** A band's noise level is this quantile of its mean levels over segments of `FRAMES_PER_SEGMENT` frames. */
 const NOISE_QUANTILE = 0.3;
 const FRAMES_PER_SEGMENT = 10;
@@ -36,20 +38,20 @@ export interface Spectrogram {
   renderWindow(startFrameIndex: number): string;
 }
 
-function drawBand(levels: Float32Array, paleDb: number, rangeDb: number, intensities: Uint8Array): void {
+function drawBand(levels: Int16Array, paleDb: number, rangeDb: number, intensities: Uint8Array): void {
   // An interpreter reads a local faster than an import.
   const maxIntensity = MAX_INTENSITY;
-  const scale = maxIntensity / rangeDb;
+  const paleLevel = Math.round(paleDb * LEVELS_PER_DB);
+  const levelRange = Math.round(rangeDb * LEVELS_PER_DB);
+  const scale = maxIntensity / levelRange;
   for (let index = 0, length = levels.length; index < length; index++) {
-    if (levels[index] > paleDb) {
-      const intensity = (levels[index] - paleDb) * scale;
-      intensities[index] = intensity < maxIntensity ? intensity : maxIntensity;
-    }
+    const excess = levels[index] - paleLevel;
+    if (excess > 0) intensities[index] = excess < levelRange ? excess * scale : maxIntensity;
   }
 }
 
 export function createSpectrogram(maxFrameCount: number): Spectrogram {
-  const bandLevels = Array.from({ length: BAND_COUNT }, () => new Float32Array(maxFrameCount));
+  const bandLevels = Array.from({ length: BAND_COUNT }, () => new Int16Array(maxFrameCount));
   const segmentLevels = bandLevels.map(() => new Float32Array(Math.ceil(maxFrameCount / FRAMES_PER_SEGMENT)));
   const peakLevels = new Float32Array(maxFrameCount);
   const runningPeakLevels = new Float32Array(maxFrameCount);
@@ -65,7 +67,7 @@ export function createSpectrogram(maxFrameCount: number): Spectrogram {
         let power = 0;
         for (let binIndex = startBin; binIndex < endBin; binIndex++) power += powers[binIndex];
         const levelDb = 10 * Math.log10(power / (endBin - startBin) + MIN_POWER);
-        bandLevels[bandIndex][frameCount] = levelDb;
+        bandLevels[bandIndex][frameCount] = levelDb * LEVELS_PER_DB;
         segmentLevels[bandIndex][segmentIndex] += levelDb / FRAMES_PER_SEGMENT;
         if (levelDb > peakDb) peakDb = levelDb;
       }
