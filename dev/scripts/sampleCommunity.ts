@@ -5,7 +5,12 @@ import { reportShare } from '../../server/src/community/reports';
 import { submitShare } from '../../server/src/community/shares';
 import type { Database } from '../../server/src/database/schema';
 import { reviewShare } from '../../server/src/moderation/decisions';
-import { createModerator, listModerators, type Moderator } from '../../server/src/moderation/moderators';
+import {
+  createModerator,
+  listModerators,
+  setModeratorPassword,
+  type Moderator,
+} from '../../server/src/moderation/moderators';
 import {
   SAMPLE_MEMBERS,
   SAMPLE_MODERATOR_USERNAME,
@@ -23,13 +28,19 @@ interface SeedContext {
   readonly memberIds: readonly string[];
 }
 
-/** Finds the sample moderator, or creates it in an empty database. Returns undefined for any other database. */
-async function obtainSampleModerator(database: Database): Promise<Moderator | undefined> {
+/**
+ * Gives the sample moderator `password`, and creates the account in an empty database. Returns undefined for a
+ * database that has other data and no sample moderator.
+ */
+async function obtainSampleModerator(database: Database, password: string): Promise<Moderator | undefined> {
   const moderators = await listModerators(database);
   const anyMember = await database.selectFrom('members').select('id').limit(1).executeTakeFirst();
   if (moderators.length === 0 && !anyMember)
-    return createModerator(database, SAMPLE_MODERATOR_USERNAME, SAMPLE_PASSWORD);
-  return moderators.find((moderator) => moderator.username === SAMPLE_MODERATOR_USERNAME);
+    return createModerator(database, SAMPLE_MODERATOR_USERNAME, password);
+
+  const moderator = moderators.find(({ username }) => username === SAMPLE_MODERATOR_USERNAME);
+  if (moderator) await setModeratorPassword(database, moderator.username, password);
+  return moderator;
 }
 
 async function obtainMember(
@@ -83,8 +94,12 @@ async function seedShare(
  * Creates the sample members who are missing, with their shares. Returns false, and writes nothing, when the
  * database holds a community that did not begin as the sample: the published logins must never reach real data.
  */
-export async function seedSampleCommunity(database: Database, birdNames: BirdNameIndex): Promise<boolean> {
-  const moderator = await obtainSampleModerator(database);
+export async function seedSampleCommunity(
+  database: Database,
+  birdNames: BirdNameIndex,
+  moderatorPassword: string,
+): Promise<boolean> {
+  const moderator = await obtainSampleModerator(database, moderatorPassword);
   if (!moderator) return false;
 
   const members = await Promise.all(

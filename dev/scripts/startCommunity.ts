@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { indexBirdNames } from '@songbough/contract';
 import { loadBirdNames } from '../../server/src/birdNames';
 import { parseConfig } from '../../server/src/config';
@@ -27,10 +28,11 @@ interface CommunityOptions {
   readonly allowedOrigins: readonly string[];
 }
 
-const SAMPLE_LOGINS: readonly Login[] = [
+const MODERATOR_PASSWORD_BYTE_COUNT = 6;
+
+const MEMBER_LOGINS: readonly Login[] = [
   { role: 'member', username: SAMPLE_MEMBERS[0].username, password: SAMPLE_PASSWORD },
   { role: 'member', username: SAMPLE_MEMBERS[1].username, password: SAMPLE_PASSWORD },
-  { role: 'moderator', username: SAMPLE_MODERATOR_USERNAME, password: SAMPLE_PASSWORD },
 ];
 
 /** Starts the server on the loopback interface, with sample data. A rejection's message is fit to print. */
@@ -45,11 +47,21 @@ export async function startCommunity({ port, allowedOrigins }: CommunityOptions)
   const server = await startServer({ config, birdNames });
 
   try {
-    const isSeeded = await seedSampleCommunity(server.database, indexBirdNames(birdNames));
+    // The password is new on each start, so a database that is deployed later has no published moderator login.
+    const moderatorLogin: Login = {
+      role: 'moderator',
+      username: SAMPLE_MODERATOR_USERNAME,
+      password: randomBytes(MODERATOR_PASSWORD_BYTE_COUNT).toString('hex'),
+    };
+    const isSeeded = await seedSampleCommunity(
+      server.database,
+      indexBirdNames(birdNames),
+      moderatorLogin.password,
+    );
     return {
       apiUrl: server.url,
       moderationUrl: server.url + MODERATION_PATH,
-      logins: isSeeded ? SAMPLE_LOGINS : [],
+      logins: isSeeded ? [...MEMBER_LOGINS, moderatorLogin] : [],
       close: server.close,
     };
   } catch (error) {

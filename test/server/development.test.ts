@@ -35,16 +35,27 @@ async function signInFirstMember({ apiUrl, logins }) {
   return createClient({ baseURL: apiUrl }, data.token);
 }
 
+const findModeratorLogin = (logins) => logins.find((login) => login.role === 'moderator');
 const requestFeed = async (community) => (await signInFirstMember(community)).get('/shares');
 
 it('creates a missing database with work for the sample moderator', async () => {
   selectDatabase(createTemporaryDatabaseUrl());
   await runWithCommunity(async ({ apiUrl, logins }) => {
-    const { username, password } = logins.find((login) => login.role === 'moderator');
+    const { username, password } = findModeratorLogin(logins);
     const browser = createModerationClient(apiUrl);
     await browser.signIn(username, password);
     expect((await browser.getPage('/pending')).data).toContain('<article');
     expect((await browser.getPage('/reports')).data).toContain('<article');
+  });
+});
+
+it("replaces the sample moderator's password on each start", async () => {
+  selectDatabase(createTemporaryDatabaseUrl());
+  const earlierLogin = await runWithCommunity(async ({ logins }) => findModeratorLogin(logins));
+  await runWithCommunity(async ({ apiUrl, logins }) => {
+    const signIn = ({ username, password }) => createModerationClient(apiUrl).signIn(username, password);
+    expect((await signIn(earlierLogin)).status).toBe(401);
+    expect((await signIn(findModeratorLogin(logins))).status).toBe(303);
   });
 });
 
