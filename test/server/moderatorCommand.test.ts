@@ -1,7 +1,11 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
-import { createModerator } from '../../server/src/moderation/moderators';
+import {
+  createModerator,
+  setModeratorPassword,
+  signInModerator,
+} from '../../server/src/moderation/moderators';
 import { createModerationClient } from './support/moderationClient';
 import { MODERATOR_USERNAME, TEST_PASSWORD } from './support/seeder';
 import { spawnServerScript } from './support/serverProcess';
@@ -37,6 +41,19 @@ it('replaces a password and ends the sessions', async () => {
   await runCommand(['set-password', 'rotated'], 'a new password');
   expect((await browser.getPage('/pending')).status).toBe(303);
   expect((await browser.signIn('rotated', 'a new password')).status).toBe(303);
+});
+
+it('refuses the old password in a sign-in that races with its replacement', async () => {
+  const credentials = { username: 'racing', password: TEST_PASSWORD };
+  await createModerator(server.database, credentials.username, credentials.password);
+
+  const [, token] = await server.interleaveWrites(
+    'moderatorSessions',
+    () => setModeratorPassword(server.database, credentials.username, 'a new password'),
+    () => signInModerator(server.database, credentials, '127.0.0.1'),
+  );
+
+  expect(token).toBeNull();
 });
 
 it('disables a moderator and ends the sessions', async () => {

@@ -48,6 +48,32 @@ export async function listModerators(database: Database): Promise<(Moderator & {
   return rows.map(({ id, username, passwordHash }) => ({ id, username, isEnabled: passwordHash !== null }));
 }
 
+/** Returns a new session token, or null when the password was replaced after `verifiedHash` was read. */
+async function createModeratorSession(
+  transaction: Database,
+  moderatorId: string,
+  verifiedHash: string | null,
+): Promise<string | null> {
+  const { passwordHash } = await transaction
+    .selectFrom('moderators')
+    .select('passwordHash')
+    .where('id', '=', moderatorId)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  if (passwordHash !== verifiedHash) return null;
+
+  const token = createRandomToken();
+  await transaction
+    .insertInto('moderatorSessions')
+    .values({
+      tokenHash: computeSha256(token),
+      moderatorId,
+      expiresAt: addSecondsToNow(SESSION_LIFETIME_SECONDS),
+    })
+    .execute();
+  return token;
+}
+
 /** Returns a new session token, or null when the credentials are wrong. */
 export async function signInModerator(
   database: Database,
@@ -63,16 +89,9 @@ export async function signInModerator(
   if (!moderator || !isPasswordCorrect) return null;
 
   await deleteCounters(database, rateLimitSubject);
-  const token = createRandomToken();
-  await database
-    .insertInto('moderatorSessions')
-    .values({
-      tokenHash: computeSha256(token),
-      moderatorId: moderator.id,
-      expiresAt: addSecondsToNow(SESSION_LIFETIME_SECONDS),
-    })
-    .execute();
-  return token;
+  return database
+    .transaction()
+    .execute((transaction) => createModeratorSession(transaction, moderator.id, moderator.passwordHash));
 }
 
 export function findModeratorByToken(database: Database, token: string): Promise<Moderator | undefined> {

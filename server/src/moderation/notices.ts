@@ -4,7 +4,7 @@ import { getCookieOptions } from './cookies';
 const NOTICE_COOKIE = 'songbough_notice';
 const NOTICES = ['approve', 'reject', 'take_down', 'dismiss_reports', 'remove_member', 'outdated'] as const;
 
-/** The outcome of a decision. It travels in a cookie to the next page, which shows it once. */
+/** The outcome of a decision. A cookie passes it to the next page, which shows it once. */
 export type Notice = (typeof NOTICES)[number];
 
 export function setNotice(reply: FastifyReply, notice: Notice): void {
