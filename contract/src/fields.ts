@@ -28,7 +28,7 @@ export function isIssueCode(value: unknown): value is IssueCode {
 }
 
 /** Builds refinement options that report `code` and skip the field's later rules. */
-function failWith(code: IssueCode): { error: IssueCode; abort: true } {
+function createIssueOptions(code: IssueCode): { error: IssueCode; abort: true } {
   return { error: code, abort: true };
 }
 
@@ -36,13 +36,13 @@ function failWith(code: IssueCode): { error: IssueCode; abort: true } {
 export const typedUsernameSchema = z
   .string()
   .overwrite(normalizeUsername)
-  .refine((username) => username !== '', failWith('username_required'));
+  .refine((username) => username !== '', createIssueOptions('username_required'));
 
 export const usernameSchema = typedUsernameSchema
-  .regex(/^[a-z0-9_]+$/, failWith('username_characters'))
+  .regex(/^[a-z0-9_]+$/, createIssueOptions('username_characters'))
   .refine(
     (username) => username.length >= LIMITS.usernameMinLength && username.length <= LIMITS.usernameMaxLength,
-    failWith('username_length'),
+    createIssueOptions('username_length'),
   )
   .describe(
     `${LIMITS.usernameMinLength} to ${LIMITS.usernameMaxLength} characters after NFKC, lower-casing and trimming`,
@@ -51,42 +51,52 @@ export const usernameSchema = typedUsernameSchema
 export const nicknameSchema = z
   .string()
   .overwrite(normalizeText)
-  .refine((nickname) => nickname !== '', failWith('nickname_required'))
-  .refine((nickname) => !hasForbiddenCharacters(nickname), failWith('nickname_characters'))
-  .refine((nickname) => countCharacters(nickname) <= LIMITS.nicknameMaxLength, failWith('nickname_too_long'))
+  .refine((nickname) => nickname !== '', createIssueOptions('nickname_required'))
+  .refine((nickname) => !hasForbiddenCharacters(nickname), createIssueOptions('nickname_characters'))
+  .refine(
+    (nickname) => countCharacters(nickname) <= LIMITS.nicknameMaxLength,
+    createIssueOptions('nickname_too_long'),
+  )
   .describe(`1 to ${LIMITS.nicknameMaxLength} code points on one line`);
 
 /** A password as typed at sign-in. */
 export const typedPasswordSchema = z
   .string()
-  .refine((password) => password !== '', failWith('password_required'));
+  .refine((password) => password !== '', createIssueOptions('password_required'));
 
 export const passwordSchema = typedPasswordSchema
-  .refine((password) => !hasForbiddenCharacters(password), failWith('password_characters'))
+  .refine((password) => !hasForbiddenCharacters(password), createIssueOptions('password_characters'))
   .refine((password) => {
     const length = countCharacters(password);
     return length >= LIMITS.passwordMinLength && length <= LIMITS.passwordMaxLength;
-  }, failWith('password_length'))
+  }, createIssueOptions('password_length'))
   .describe(`${LIMITS.passwordMinLength} to ${LIMITS.passwordMaxLength} code points`);
 
 export const publicTextSchema = z
   .string()
   .overwrite(normalizeText)
-  .refine((text) => text !== '', failWith('public_text_required'))
-  .refine((text) => !text.split('\n').some(hasForbiddenCharacters), failWith('public_text_characters'))
-  .refine((text) => countCharacters(text) <= LIMITS.publicTextMaxLength, failWith('public_text_too_long'))
+  .refine((text) => text !== '', createIssueOptions('public_text_required'))
+  .refine(
+    (text) => !text.split('\n').some(hasForbiddenCharacters),
+    createIssueOptions('public_text_characters'),
+  )
+  .refine(
+    (text) => countCharacters(text) <= LIMITS.publicTextMaxLength,
+    createIssueOptions('public_text_too_long'),
+  )
   .describe(`1 to ${LIMITS.publicTextMaxLength} code points; may hold line breaks`);
 
 /** A bird with no name in the sender's language has its scientific name as `commonName`. */
-export const birdSchema = z.strictObject({ commonName: z.string(), scientificName: z.string() });
+export const birdSchema = z.object({ commonName: z.string(), scientificName: z.string() });
 
 export type Bird = z.infer<typeof birdSchema>;
 
+/** Requests refuse unknown fields. Responses drop them, so that a released app can read a later server's. */
 export const birdsSchema = z
-  .array(birdSchema)
-  .min(1, failWith('birds_required'))
-  .max(LIMITS.birdsPerShare, failWith('birds_too_many'))
+  .array(z.strictObject(birdSchema.shape))
+  .min(1, createIssueOptions('birds_required'))
+  .max(LIMITS.birdsPerShare, createIssueOptions('birds_too_many'))
   .refine(
     (birds) => new Set(birds.map((bird) => bird.scientificName)).size === birds.length,
-    failWith('birds_repeated'),
+    createIssueOptions('birds_repeated'),
   );

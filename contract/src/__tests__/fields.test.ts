@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { birdsSchema, nicknameSchema, passwordSchema, publicTextSchema, usernameSchema } from '../fields';
+import {
+  birdSchema,
+  birdsSchema,
+  nicknameSchema,
+  passwordSchema,
+  publicTextSchema,
+  usernameSchema,
+} from '../fields';
 import { countCharacters } from '../text';
 
 function getIssueCodes(schema, value) {
@@ -91,6 +98,13 @@ describe('publicTextSchema', () => {
     ['a\udc00b', ['public_text_characters']],
   ])('reports %j as %j', (text, expected) => {
     expect(getIssueCodes(publicTextSchema, text)).toEqual(expected);
+  });
+});
+
+describe('birdSchema', () => {
+  it('drops a field that a later server adds to a response', () => {
+    const [bird] = createBirds(1);
+    expect(birdSchema.parse({ ...bird, family: 'Alcedinidae' })).toEqual(bird);
   });
 });
 
