@@ -9,7 +9,7 @@ import { deleteExpiredRows } from './expiry';
 import type { LogStream } from './logging';
 
 const EXPIRY_INTERVAL_MS = 60_000;
-/** Below the app's 10 s request timeout, so that the app hears of a stalled statement. */
+/** Below the app's 10 s request timeout, so that a stalled statement reaches the app as a 503. */
 const STATEMENT_TIMEOUT_MS = 8000;
 
 interface ServerOptions {

@@ -5,22 +5,22 @@ import { getOutcome, postSignIn } from './support/client';
 import { setUpTestServer } from './support/testServer';
 
 const server = setUpTestServer();
-let leaver, other, leaverShareId, otherShareId;
+let owner, other, ownerShareId, otherShareId;
 
-const deleteAccount = () => leaver.client.delete('/members/me');
+const deleteAccount = () => owner.client.delete('/members/me');
 
 /** The emptied member row and the audit log's ids are all that may refer to a deleted member. */
 async function expectMemberErased() {
   expect(await server.findTablesContaining('marker')).toEqual([]);
-  expect(await server.findTablesContaining(leaver.member.id)).toEqual(['audit_log', 'members']);
+  expect(await server.findTablesContaining(owner.member.id)).toEqual(['audit_log', 'members']);
   expect(await server.selectRows('likes')).toEqual([]);
   expect(await server.selectRows('shares')).toMatchObject([{ id: otherShareId, likeCount: 0 }]);
 }
 
 async function interactInBothDirections() {
   for (const [actor, target, shareId] of [
-    [leaver, other, otherShareId],
-    [other, leaver, leaverShareId],
+    [owner, other, otherShareId],
+    [other, owner, ownerShareId],
   ]) {
     await actor.client.put(`/shares/${shareId}/like`);
     await actor.client.post(`/shares/${shareId}/reports`, { reason: 'spam' });
@@ -29,17 +29,17 @@ async function interactInBothDirections() {
 }
 
 beforeEach(async () => {
-  [leaver, other] = await Promise.all([
+  [owner, other] = await Promise.all([
     server.createMember('marker_username', 'marker nickname'),
     server.createMember(),
   ]);
-  leaverShareId = await server.createShare(leaver, { publicText: 'marker approved' });
+  ownerShareId = await server.createShare(owner, { publicText: 'marker approved' });
   otherShareId = await server.createShare(other);
 });
 
 it("leaves none of the member's names or text in any table", async () => {
-  await server.createShare(leaver, { publicText: 'marker pending', status: 'pending' });
-  await server.createShare(leaver, { publicText: 'marker rejected', status: 'rejected' });
+  await server.createShare(owner, { publicText: 'marker pending', status: 'pending' });
+  await server.createShare(owner, { publicText: 'marker rejected', status: 'rejected' });
   await interactInBothDirections();
   await postSignIn(server.guest, 'marker_username');
   expect(await server.findTablesContaining('marker')).toEqual(['members', 'shares']);
@@ -51,7 +51,7 @@ it("leaves none of the member's names or text in any table", async () => {
 
 it('erases the password hash', async () => {
   const { passwordHash } = (await server.selectRows('members')).find(
-    (member) => member.id === leaver.member.id,
+    (member) => member.id === owner.member.id,
   );
   await deleteAccount();
   expect(await server.findTablesContaining(passwordHash)).toEqual([]);
@@ -59,7 +59,7 @@ it('erases the password hash', async () => {
 
 it("erases the rate-limit counters keyed by the member's id or username", async () => {
   await server.database.deleteFrom('rateLimitCounters').execute();
-  await leaver.client.put(`/shares/${otherShareId}/like`);
+  await owner.client.put(`/shares/${otherShareId}/like`);
   await postSignIn(server.guest, 'marker_username', 'wrong');
 
   await deleteAccount();
@@ -81,36 +81,36 @@ it('changes nothing when its last statement fails', async () => {
     server.database,
   );
   onTestFinished(() => sql`alter table members drop constraint refuse_deletion`.execute(server.database));
-  const tablesBefore = await server.findTablesContaining(leaver.member.id);
+  const tablesBefore = await server.findTablesContaining(owner.member.id);
 
   expect(getOutcome(await deleteAccount())).toBe('internal_error');
 
-  expect(await server.findTablesContaining(leaver.member.id)).toEqual(tablesBefore);
+  expect(await server.findTablesContaining(owner.member.id)).toEqual(tablesBefore);
 });
 
 describe.each([
   {
     name: "the member's submission",
     table: 'rateLimitCounters',
-    write: () => leaver.client.post('/shares', { birds: [KINGFISHER], publicText: 'marker racing' }),
+    write: () => owner.client.post('/shares', { birds: [KINGFISHER], publicText: 'marker racing' }),
     refusal: 'account_deleted',
   },
   {
     name: "the member's like",
     table: 'likes',
-    write: () => leaver.client.put(`/shares/${otherShareId}/like`),
+    write: () => owner.client.put(`/shares/${otherShareId}/like`),
     refusal: 'account_deleted',
   },
   {
     name: "the member's block",
     table: 'blocks',
-    write: () => leaver.client.put(`/blocks/${other.member.id}`),
+    write: () => owner.client.put(`/blocks/${other.member.id}`),
     refusal: 'account_deleted',
   },
   {
     name: "the member's report",
     table: 'reports',
-    write: () => leaver.client.post(`/shares/${otherShareId}/reports`, { reason: 'spam' }),
+    write: () => owner.client.post(`/shares/${otherShareId}/reports`, { reason: 'spam' }),
     refusal: 'account_deleted',
   },
   {
@@ -122,13 +122,13 @@ describe.each([
   {
     name: "another member's like",
     table: 'likes',
-    write: () => other.client.put(`/shares/${leaverShareId}/like`),
+    write: () => other.client.put(`/shares/${ownerShareId}/like`),
     refusal: 'not_found',
   },
   {
     name: "another member's block",
     table: 'blocks',
-    write: () => other.client.put(`/blocks/${leaver.member.id}`),
+    write: () => other.client.put(`/blocks/${owner.member.id}`),
     refusal: 'not_found',
   },
 ])('racing with $name', ({ table, write, refusal }) => {
@@ -149,7 +149,7 @@ describe('racing with an approval', () => {
   let approveShare;
 
   beforeEach(async () => {
-    const shareId = await server.createShare(leaver, { publicText: 'marker pending', status: 'pending' });
+    const shareId = await server.createShare(owner, { publicText: 'marker pending', status: 'pending' });
     approveShare = () => server.reviewShare(shareId, 'approve');
   });
 

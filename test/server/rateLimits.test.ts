@@ -11,7 +11,7 @@ import { setUpTestServer, startTestServer } from './support/testServer';
 const server = setUpTestServer({ trustedProxies: ['127.0.0.1'] });
 const INSTALL_HEADERS = { [INSTALL_ID_HEADER]: randomUUID() };
 
-const forwardFor = (address) => ({ 'x-forwarded-for': address });
+const createProxyHeaders = (address) => ({ 'x-forwarded-for': address });
 
 function advanceOneHour() {
   return sql`update rate_limit_counters set expires_at = expires_at - interval '1 hour'`.execute(
@@ -45,7 +45,11 @@ describe('sign-up', () => {
   });
 
   it('stores neither the install id nor the address, and links no counter to the member', async () => {
-    const { data } = await postSignUp(server.guest, {}, { ...INSTALL_HEADERS, ...forwardFor('192.0.2.1') });
+    const { data } = await postSignUp(
+      server.guest,
+      {},
+      { ...INSTALL_HEADERS, ...createProxyHeaders('192.0.2.1') },
+    );
     expect(await server.findTablesContaining(INSTALL_HEADERS[INSTALL_ID_HEADER])).toEqual([]);
     expect(await server.findTablesContaining('192.0.2.1')).toEqual([]);
     expect(await server.findTablesContaining(data.member.id)).toEqual(['members', 'sessions']);
@@ -69,18 +73,34 @@ describe('sign-up', () => {
   ])(
     'once %s has reached its limit, answers a new install at %s with %s',
     async (firstAddress, secondAddress, expected) => {
-      await postSignUp(server.guest, {}, forwardFor(firstAddress));
+      await postSignUp(server.guest, {}, createProxyHeaders(firstAddress));
       await server.exhaustRateLimit('signUpPerAddress');
-      expect(getOutcome(await postSignUp(server.guest, {}, forwardFor(secondAddress)))).toBe(expected);
+      expect(getOutcome(await postSignUp(server.guest, {}, createProxyHeaders(secondAddress)))).toBe(
+        expected,
+      );
     },
   );
 
   it('ignores X-Forwarded-For unless a proxy is configured', async () => {
     const { guest } = await startSecondServer();
-    await postSignUp(guest, {}, forwardFor('192.0.2.1'));
+    await postSignUp(guest, {}, createProxyHeaders('192.0.2.1'));
     await server.exhaustRateLimit('signUpPerAddress');
-    expect(getOutcome(await postSignUp(guest, {}, forwardFor('192.0.2.2')))).toBe('rate_limited');
+    expect(getOutcome(await postSignUp(guest, {}, createProxyHeaders('192.0.2.2')))).toBe('rate_limited');
   });
+});
+
+it('deletes expired counters without waiting for one that another transaction has locked', async () => {
+  await postSignUp(server.guest);
+  await advanceOneHour();
+
+  await server.database.transaction().execute(async (transaction) => {
+    await sql`select from rate_limit_counters where name = 'signUpPerInstall' for update`.execute(
+      transaction,
+    );
+    await deleteExpiredRows(server.database);
+  });
+
+  expect(await server.selectRows('rateLimitCounters')).toMatchObject([{ name: 'signUpPerInstall' }]);
 });
 
 describe('sign-in', () => {
@@ -93,11 +113,11 @@ describe('sign-in', () => {
     'with %s exhausted for mei at 192.0.2.1, answers %s at %s with %s',
     async (name, username, address, expected) => {
       await server.createMember('mei');
-      await postSignIn(server.guest, 'mei', 'wrong', forwardFor('192.0.2.1'));
+      await postSignIn(server.guest, 'mei', 'wrong', createProxyHeaders('192.0.2.1'));
       await server.exhaustRateLimit(name);
-      expect(getOutcome(await postSignIn(server.guest, username, TEST_PASSWORD, forwardFor(address)))).toBe(
-        expected,
-      );
+      expect(
+        getOutcome(await postSignIn(server.guest, username, TEST_PASSWORD, createProxyHeaders(address))),
+      ).toBe(expected);
     },
   );
 

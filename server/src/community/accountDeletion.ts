@@ -2,6 +2,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../database/schema';
 import { deleteCounters } from '../security/rateLimits';
 import { getUsernameSubject } from './accounts';
+import { selectActiveMember } from './locks';
 
 async function deleteLikes(transaction: Database, memberId: string): Promise<void> {
   const likedShareIds = transaction.selectFrom('likes').select('shareId').where('memberId', '=', memberId);
@@ -27,11 +28,8 @@ async function deleteLikes(transaction: Database, memberId: string): Promise<voi
 export async function eraseMember(transaction: Database, memberId: string): Promise<boolean> {
   // A deletion locks many other members' rows, so two at once could deadlock.
   await sql`select pg_advisory_xact_lock(hashtext('account deletion'))`.execute(transaction);
-  const member = await transaction
-    .selectFrom('members')
+  const member = await selectActiveMember(transaction, memberId)
     .select('username')
-    .where('id', '=', memberId)
-    .where('status', '=', 'active')
     .forUpdate()
     .$narrowType<{ username: NotNull }>()
     .executeTakeFirst();

@@ -10,7 +10,7 @@ import { ApiError } from '../ApiError';
 import type { Database } from '../database/schema';
 import { hashPassword, verifyPassword } from '../security/passwords';
 import { countSignInAttempt, deleteCounters } from '../security/rateLimits';
-import { runAsMember } from './locks';
+import { runAsMember, selectActiveMember } from './locks';
 import { createSession } from './sessions';
 
 /** Returns the rate-limit subject of sign-in attempts on `username`. */
@@ -20,11 +20,8 @@ export function getUsernameSubject(username: string): string {
 
 /** Returns an active member, or throws `not_found`. */
 export async function getMember(database: Database, memberId: string): Promise<Member> {
-  const member = await database
-    .selectFrom('members')
-    .select(['id', 'username', 'nickname', 'createdAt'])
-    .where('id', '=', memberId)
-    .where('status', '=', 'active')
+  const member = await selectActiveMember(database, memberId)
+    .select(['username', 'nickname', 'createdAt'])
     .$narrowType<{ username: NotNull; nickname: NotNull }>()
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `No member has the id ${memberId}`));
   return { ...member, createdAt: member.createdAt.toISOString() };

@@ -3,7 +3,7 @@ import { sql, type NotNull } from 'kysely';
 import { ApiError } from '../ApiError';
 import type { Database } from '../database/schema';
 import { countAttempt } from '../security/rateLimits';
-import { runAsMember } from './locks';
+import { runAsMember, selectActiveMember } from './locks';
 
 export async function hasBlocked(
   database: Database,
@@ -30,11 +30,7 @@ export async function blockMember(
   await runAsMember(database, blockerId, async (transaction) => {
     await countAttempt(transaction, 'likesAndBlocksPerMember', blockerId);
     // FOR KEY SHARE waits for the other member's deletion, but not for their ordinary writes.
-    await transaction
-      .selectFrom('members')
-      .select('id')
-      .where('id', '=', blockedMemberId)
-      .where('status', '=', 'active')
+    await selectActiveMember(transaction, blockedMemberId)
       .forKeyShare()
       .executeTakeFirstOrThrow(() => new ApiError('not_found', `No member has the id ${blockedMemberId}`));
     await transaction

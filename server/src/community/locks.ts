@@ -1,7 +1,19 @@
 // Writes lock rows in one order, which rules out deadlocks between them: the acting member, then shares or a
 // blocked member, then the rows that depend on those.
+import type { SelectQueryBuilder } from 'kysely';
 import { ApiError } from '../ApiError';
-import type { Database } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
+
+export function selectActiveMember(
+  database: Database,
+  memberId: string,
+): SelectQueryBuilder<Tables, 'members', { id: string }> {
+  return database
+    .selectFrom('members')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('status', '=', 'active');
+}
 
 /**
  * Runs `write` in a transaction that holds the row of `memberId`. A member's writes therefore run one at a time,
@@ -13,11 +25,7 @@ export function runAsMember<Result>(
   write: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('members')
-      .select('id')
-      .where('id', '=', memberId)
-      .where('status', '=', 'active')
+    await selectActiveMember(transaction, memberId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => new ApiError('account_deleted', 'The account has been deleted'));
     return write(transaction);

@@ -17,7 +17,7 @@ const DUPLICATE_WINDOW_SECONDS = 24 * 3600;
 
 type NotDeleted = Pick<OwnShare, 'status'>;
 
-function toOwnShare(row: Selectable<Tables['shares']> & NotDeleted): OwnShare {
+function convertToOwnShare(row: Selectable<Tables['shares']> & NotDeleted): OwnShare {
   return {
     id: row.id,
     birds: row.birds,
@@ -60,7 +60,7 @@ export async function submitShare(
 
   return runAsMember(database, memberId, async (transaction) => {
     const duplicate = await findDuplicateShare(transaction, memberId, request);
-    if (duplicate) return { share: toOwnShare(duplicate), isNew: false };
+    if (duplicate) return { share: convertToOwnShare(duplicate), isNew: false };
 
     await countAttempt(transaction, 'sharesPerMember', memberId);
     const row = await transaction
@@ -69,7 +69,7 @@ export async function submitShare(
       .returningAll()
       .$narrowType<NotDeleted>()
       .executeTakeFirstOrThrow();
-    return { share: toOwnShare(row), isNew: true };
+    return { share: convertToOwnShare(row), isNew: true };
   });
 }
 
@@ -86,7 +86,7 @@ export async function listOwnShares(
     .$narrowType<NotDeleted>();
   const selectedRows = await restrictToPage(query, 'shares.createdAt', cursor).execute();
   const { rows, nextCursor } = buildPage(selectedRows, (row) => row.createdAt);
-  return { shares: rows.map(toOwnShare), nextCursor };
+  return { shares: rows.map(convertToOwnShare), nextCursor };
 }
 
 /** Erases a share's text, birds, likes and reports. The emptied row remains, so that a retry also succeeds. */

@@ -7,7 +7,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0001-initial-schema': initialSchema,
 };
 
-/** Applies pending migrations in one transaction. Kysely's advisory lock makes simultaneous callers take turns. */
+/** Applies pending migrations in one transaction. Kysely's advisory lock serializes concurrent callers. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const database = connectDatabase(databaseUrl);
   try {

@@ -6,6 +6,9 @@ import { addSecondsToNow } from '../database/expressions';
 import type { Database } from '../database/schema';
 import { computeSha256 } from './tokens';
 
+/** One IPv6 subscriber controls a whole /64 prefix. An IPv4 address is shorter, so it counts whole. */
+const ADDRESS_PREFIX_BYTE_COUNT = 8;
+
 export class RateLimitError extends ApiError {
   readonly retryAfterSeconds: number;
 
@@ -15,10 +18,10 @@ export class RateLimitError extends ApiError {
   }
 }
 
-/** Returns the rate-limit subject of `address`. One IPv6 subscriber controls a whole /64 prefix. */
+/** Returns the rate-limit subject of `address`. */
 export function getAddressSubject(address: string): string {
   if (!ipaddr.isValid(address)) return 'address:unknown';
-  const prefixBytes = ipaddr.process(address).toByteArray().slice(0, 8);
+  const prefixBytes = ipaddr.process(address).toByteArray().slice(0, ADDRESS_PREFIX_BYTE_COUNT);
   return `address:${prefixBytes.join('.')}`;
 }
 

@@ -1,7 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 
+const TOKEN_BYTE_COUNT = 32;
+
 export function createRandomToken(): string {
-  return randomBytes(32).toString('base64url');
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
 }
 
 export function computeSha256(value: string): Buffer {
