@@ -161,6 +161,13 @@ export function defineContractSuite(getImplementation: () => Implementation) {
       ]);
     });
 
+    it('does not publish a rejected share on a later approval', async () => {
+      const shareId = await submitShare();
+      await implementation.rejectShare(shareId);
+      await implementation.approveShare(shareId);
+      expect(await getFeedIds(reader)).toEqual([]);
+    });
+
     it('shows a rejected share to its author alone', async () => {
       await implementation.rejectShare(await submitShare());
       expect((await getOwnShares()).shares).toMatchObject([{ status: 'rejected' }]);

@@ -30,7 +30,7 @@ interface StoredShare extends CreateShareRequest {
   reviewedAt: string | null;
 }
 
-function toOwnShare({
+function convertToOwnShare({
   id,
   birds,
   publicText,
@@ -132,7 +132,7 @@ export class FakeStore {
         share.status !== 'rejected' &&
         getContentKey(share) === getContentKey(request),
     );
-    if (duplicate) return { share: toOwnShare(duplicate), isNew: false };
+    if (duplicate) return { share: convertToOwnShare(duplicate), isNew: false };
 
     const share: StoredShare = {
       ...request,
@@ -145,11 +145,11 @@ export class FakeStore {
     };
     this.shares.set(share.id, share);
     this.authorIdsByShareId.set(share.id, memberId);
-    return { share: toOwnShare(share), isNew: true };
+    return { share: convertToOwnShare(share), isNew: true };
   }
 
   approveShare(shareId: string): void {
-    this.reviewShare(shareId, 'approved');
+    if (this.shares.get(shareId)?.status === 'pending') this.reviewShare(shareId, 'approved');
   }
 
   /** Rejects a pending share or takes down an approved one. */
@@ -182,7 +182,7 @@ export class FakeStore {
   listOwnShares(memberId: string, cursor?: string): OwnSharePage {
     const ownShares = [...this.shares.values()].filter((share) => share.memberId === memberId);
     const { pageShares, nextCursor } = selectPage(ownShares, (share) => share.createdAt, cursor);
-    return { shares: pageShares.map(toOwnShare), nextCursor };
+    return { shares: pageShares.map(convertToOwnShare), nextCursor };
   }
 
   getPublicGarden(viewerId: string, memberId: string): PublicGarden {
