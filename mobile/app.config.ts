@@ -6,6 +6,7 @@ import { getBuildNumber, isReleaseBuild, LINK_SCHEME, parseBuildConfig } from '.
 import { common as ja } from './app/locales/ja/common';
 import { common as zh } from './app/locales/zh/common';
 import { PALETTES } from './app/theme/palette';
+import { hasNativeProject } from './nativeProjects';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.songbough';
@@ -40,6 +41,14 @@ function withFontScaleHandling(expoConfig: ExpoConfig): ExpoConfig {
 const isRelease = isReleaseBuild(process.env);
 // A development build installs beside the release, so it cannot replace a real garden.
 const applicationId = isRelease ? APPLICATION_ID : `${APPLICATION_ID}.dev`;
+
+// The native build evaluates this file again. Without the release variables it would embed the development API address.
+if (!isRelease && hasNativeProject(__dirname, APPLICATION_ID)) {
+  throw new Error(
+    'The native projects were generated for a release, but APP_VARIANT is not "release". ' +
+      'Set the release variables in mobile/.env.local, or delete mobile/ios and mobile/android.',
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Songbough',

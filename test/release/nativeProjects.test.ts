@@ -37,6 +37,12 @@ function readProjectFile(relativePath: string) {
   return readFile(path.join(projectDirectory, relativePath), 'utf8');
 }
 
+test('release projects refuse to build with the development configuration', async () => {
+  await expect(runExpoForRelease(['config'], projectDirectory, {})).rejects.toThrow(
+    'APP_VARIANT is not "release"',
+  );
+});
+
 describe('iOS', () => {
   async function readInfoPlist() {
     return plist.parse(await readProjectFile('ios/Songbough/Info.plist'));
