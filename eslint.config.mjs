@@ -18,7 +18,10 @@ export default defineConfig(
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^app/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     // The type checker covers these, without parsing every imported package again.
     rules: {
       'import/namespace': 'off',
@@ -64,6 +67,7 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   dependencyRules,
   phoneRuntimeRules,
 );

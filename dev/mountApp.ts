@@ -1,10 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { BackHandler } from 'react-native';
 import { App } from 'app/App';
 import { bundledAssets } from 'app/assets/bundledAssets';
 import { parseBuildConfig } from 'app/buildConfig';
 import type { Adapters } from 'app/services';
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { BackHandler } from 'react-native';
 import { version } from '../mobile/package.json';
 import { createAudioAdapters } from './adapters/audio';
 import { createBackupFiles } from './adapters/backupFiles';

@@ -1,6 +1,6 @@
+import { wrap, type Remote } from 'comlink';
 import type { AudioDecoder } from 'app/recognition/importClip';
 import type { PcmAudio } from 'app/recognition/pcmAudio';
-import { wrap, type Remote } from 'comlink';
 import { WORKER_DIRECTORY_URL } from '../publicFiles';
 import type { AudioHeaderWorker } from '../workers/audioHeader';
 

@@ -1,5 +1,5 @@
-import type { Classifier } from 'app/recognition/classifier';
 import { transfer, wrap } from 'comlink';
+import type { Classifier } from 'app/recognition/classifier';
 import { MODEL_LOADED_MARK } from '../performanceMarks';
 import { WORKER_DIRECTORY_URL } from '../publicFiles';
 import type { ClassifierWorker } from '../workers/classifier';

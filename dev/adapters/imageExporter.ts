@@ -1,5 +1,5 @@
-import { type ImageExporter, type ImageRequest, JPEG_QUALITY } from 'app/adapters/imageExporter';
 import { domToBlob } from 'modern-screenshot';
+import { type ImageExporter, type ImageRequest, JPEG_QUALITY } from 'app/adapters/imageExporter';
 import { downloadBlob } from './download';
 
 /** The properties that a print uses. By default, several hundred are copied for each element. */

@@ -1,5 +1,5 @@
-import { RESOURCES } from 'app/locales/resources';
 import type { ReactElement } from 'react';
+import { RESOURCES } from 'app/locales/resources';
 import { SAMPLE_MEMBERS, SAMPLE_PASSWORD } from '../scripts/sampleCommunityData';
 
 const { zh, ja } = RESOURCES;

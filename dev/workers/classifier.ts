@@ -1,6 +1,6 @@
 import { loadLiteRt } from '@litertjs/core';
-import type { Classifier } from 'app/recognition/classifier';
 import { expose } from 'comlink';
+import type { Classifier } from 'app/recognition/classifier';
 import { compileClassifier, printRuntimeError } from '../../model/runtime/compileClassifier';
 import { MODEL_URL, WASM_DIRECTORY_URL } from '../publicFiles';
 

@@ -4,9 +4,9 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo } fr
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CommunityProvider } from 'app/community/CommunityProvider';
 import { FatalError } from 'app/components/common/FatalError';
 import { ToastProvider } from 'app/components/common/Toast';
-import { CommunityProvider } from 'app/community/CommunityProvider';
 import { createCatalogue } from 'app/domain/catalogue';
 import { getDefaultLanguage } from 'app/domain/language';
 import { ListeningProvider } from 'app/listening/ListeningProvider';

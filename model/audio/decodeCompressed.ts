@@ -1,9 +1,9 @@
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { OggVorbisDecoder } from '@wasm-audio-decoders/ogg-vorbis';
-import type { PcmAudio } from 'app/recognition/pcmAudio';
 import { MPEGDecoder } from 'mpg123-decoder';
 import { parseBuffer } from 'music-metadata';
 import { OggOpusDecoder } from 'ogg-opus-decoder';
+import type { PcmAudio } from 'app/recognition/pcmAudio';
 
 function createCodecDecoder(codec: string): MPEGDecoder | FLACDecoder | OggVorbisDecoder | OggOpusDecoder {
   if (/^MPEG.* Layer/.test(codec)) return new MPEGDecoder();

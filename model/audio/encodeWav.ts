@@ -1,5 +1,5 @@
-import type { PcmAudio } from 'app/recognition/pcmAudio';
 import wavefile from 'wavefile';
+import type { PcmAudio } from 'app/recognition/pcmAudio';
 
 const MAX_INT16 = 2 ** 15 - 1;
 

@@ -1,8 +1,8 @@
 // Seeded test signals at the model's sample rate.
 import { createHash } from 'node:crypto';
-import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { randomLcg, randomNormal } from 'd3-random';
 import FFT from 'fft.js';
+import { SAMPLE_RATE } from 'app/recognition/classifier';
 
 export const NOISE_EXPONENTS = { violet: -2, blue: -1, white: 0, pink: 1, brown: 2 } as const;
 

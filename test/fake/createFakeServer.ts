@@ -134,5 +134,3 @@ export function createFakeServer({ birdNames }: { birdNames: readonly BirdName[]
     },
   };
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;

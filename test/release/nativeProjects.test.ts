@@ -1,12 +1,12 @@
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { getBuildNumber } from 'app/buildConfig';
-import { RESOURCES } from 'app/locales/resources';
 import { execa } from 'execa';
 import { AndroidConfig } from 'expo/config-plugins.js';
 import plist from 'plist';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { getBuildNumber } from 'app/buildConfig';
+import { RESOURCES } from 'app/locales/resources';
 import { version } from '../../mobile/package.json';
 import { resolveRepositoryPath } from '../../model/assets/paths';
 import { listFiles, MOBILE_DIRECTORY, runExpoForRelease } from './releaseBuild';

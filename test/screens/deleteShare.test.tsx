@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import { RefreshControl } from 'react-native';
+import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import { createCommunity, type Community } from './support/community';
 import { doublePressButton, goBack, pressButton, zh } from './support/interactions';
 

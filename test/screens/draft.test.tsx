@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import { Dimensions } from 'react-native';
+import { BULBUL, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import { createCommunity, type Community } from './support/community';
 import { compose, getComposeOptions, submitShare, typePublicText } from './support/compose';
 import { goBack, openTab, pressButton, pressControl, signIn, signOut, zh } from './support/interactions';

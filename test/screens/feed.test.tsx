@@ -1,8 +1,8 @@
 import { LIMITS } from '@songbough/contract';
 import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { BULBUL, NUMBERED_SPECIES } from 'app/__tests__/support/fixtureAssets';
 import { PALETTES } from 'app/theme/palette';
-import { RefreshControl } from 'react-native';
 import { createCommunity, type Community } from './support/community';
 import { pressButton, zh } from './support/interactions';
 

@@ -1,6 +1,6 @@
-import { createCatalogue } from 'app/domain/catalogue';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { createCatalogue } from 'app/domain/catalogue';
 import { buildCatalogue } from '../catalogue/buildCatalogue';
 import { BIRD_NAMES_PATH, CATALOGUE_PATH } from '../paths';
 import { readTable } from '../tables';

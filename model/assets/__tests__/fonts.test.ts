@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { getCommonName } from 'app/domain/species';
-import { RESOURCES } from 'app/locales/resources';
 import { create as parseFont } from 'fontkit';
 import { describe, expect, it } from 'vitest';
+import { getCommonName } from 'app/domain/species';
+import { RESOURCES } from 'app/locales/resources';
 import { buildFonts } from '../fonts/buildFonts';
 import { CATALOGUE_PATH } from '../paths';
 

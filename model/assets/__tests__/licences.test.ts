@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { fontLicences, libraryLicences } from 'app/assets/generated/licences';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { fontLicences, libraryLicences } from 'app/assets/generated/licences';
 import { composeLicenceText } from '../licences/licenceTexts';
 import { listShippedPackages } from '../licences/shippedPackages';
 import { resolveRepositoryPath } from '../paths';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { OTHER_SOUND_KINDS } from 'app/domain/catalogue';
 import { z } from 'zod';
+import { OTHER_SOUND_KINDS } from 'app/domain/catalogue';
 import { BIRD_NAMES_PATH, CATALOGUE_PATH } from '../paths';
 import { obtainPinnedFile } from '../pinnedFiles';
 import type { OutputFiles } from '../runStep';

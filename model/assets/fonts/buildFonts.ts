@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import subsetFont from 'subset-font';
 import type { FontFamily } from 'app/assets/types';
 import type { CatalogueData } from 'app/domain/catalogue';
-import subsetFont from 'subset-font';
 import { CATALOGUE_PATH, GENERATED_DIRECTORY, resolveRepositoryPath } from '../paths';
 import type { OutputFiles } from '../runStep';
 import { FONT_SOURCES } from './fontSources';

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import type { SpeciesId } from 'app/domain/species';
 import pMap from 'p-map';
+import type { SpeciesId } from 'app/domain/species';
 import { GENERATED_DIRECTORY, ILLUSTRATION_INDEX_PATH } from '../paths';
 import { startProgressBar } from '../progressBar';
 import type { OutputFiles } from '../runStep';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { deriveSpeciesId, type SpeciesId } from 'app/domain/species';
 import { z } from 'zod';
+import { deriveSpeciesId, type SpeciesId } from 'app/domain/species';
 import { obtainPinnedFile } from '../pinnedFiles';
 import { readTable } from '../tables';
 import type { Tracing } from './eraseScenery';

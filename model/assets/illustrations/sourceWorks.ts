@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import type { SourceWork } from 'app/domain/illustration';
 import { z } from 'zod';
+import type { SourceWork } from 'app/domain/illustration';
 import { obtainPinnedFile } from '../pinnedFiles';
 import { readTable } from '../tables';
 

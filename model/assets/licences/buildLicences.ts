@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { LibraryLicence } from 'app/assets/types';
 import { z } from 'zod';
+import type { LibraryLicence } from 'app/assets/types';
 import { FONT_SOURCES } from '../fonts/fontSources';
 import { GENERATED_DIRECTORY, resolveRepositoryPath } from '../paths';
 import type { OutputFiles } from '../runStep';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { getDurationSec } from 'app/recognition/pcmAudio';
 import { describe, expect, test } from 'vitest';
 import wavefile from 'wavefile';
+import { getDurationSec } from 'app/recognition/pcmAudio';
 import { obtainPinnedFile } from '../../assets/pinnedFiles';
 import { decodeAudio, nodeAudioDecoder } from '../decodeAudio';
 import { encodeWav } from '../encodeWav';

@@ -1,6 +1,6 @@
 // The app's pipeline with the bundled model.
-import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { describe, expect, test } from 'vitest';
+import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { readSampleClip } from '../../audio/__tests__/samples';
 import { decodeAudio } from '../../audio/decodeAudio';
 import { encodeWav } from '../../audio/encodeWav';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { type Classifier, WINDOW_DURATION_SEC } from 'app/recognition/classifier';
 import { ByteBuffer } from 'flatbuffers';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { type Classifier, WINDOW_DURATION_SEC } from 'app/recognition/classifier';
 import reference from '../../../data/soundscape-scores.json';
 import { BUNDLED_MODEL_PATH } from '../../assets/paths';
 import { obtainPinnedFile, STOCK_MODEL_FILE } from '../../assets/pinnedFiles';

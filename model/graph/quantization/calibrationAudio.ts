@@ -1,5 +1,5 @@
-import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { randomUniform } from 'd3-random';
+import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { createRandom, generateNoise, type Random, scaleToRms } from '../../audio/synthesis';
 
 const MAX_PHRASE_COUNT = 3;

@@ -1,7 +1,7 @@
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { beforeAll, expect, test } from 'vitest';
+import { SAMPLE_RATE } from 'app/recognition/classifier';
 import { obtainPinnedFile } from '../../assets/pinnedFiles';
 import { readSampleClip } from '../../audio/__tests__/samples';
 import { encodeWav } from '../../audio/encodeWav';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { pressButtonTwice } from 'app/__tests__/support/pressButton';
 import { RESOURCES } from 'app/locales/resources';
-import { Platform } from 'react-native';
 import { FAKE_PASSWORD } from '../../fake/createFakeServer';
 import { flushTasks } from './community';
 
