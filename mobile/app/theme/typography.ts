@@ -25,6 +25,9 @@ export const TEXT_SIZES = {
 
 export type TextSize = keyof typeof TEXT_SIZES;
 
+/** Large text enlarges no text beyond this size, so titles grow less than body text, as in the systems' own apps. */
+export const MAX_SCALED_FONT_SIZE = 44;
+
 /**
  * - `regular` and `bold`: interface strings.
  * - `serif`: bird names and headings on paper.

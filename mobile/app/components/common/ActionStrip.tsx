@@ -31,6 +31,8 @@ const useStyles = createThemedStyles((palette) => ({
   row: {
     minHeight: 48,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-evenly',
     paddingHorizontal: SPACING.xs,

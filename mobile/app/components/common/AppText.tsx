@@ -3,7 +3,13 @@ import { Text, type TextProps } from 'react-native';
 import { type Language, LANGUAGE_TAGS } from 'app/domain/language';
 import { useLanguage } from 'app/locales/useLanguage';
 import type { ColorName } from 'app/theme/palette';
-import { type FontRole, getFontFamily, TEXT_SIZES, type TextSize } from 'app/theme/typography';
+import {
+  type FontRole,
+  getFontFamily,
+  MAX_SCALED_FONT_SIZE,
+  TEXT_SIZES,
+  type TextSize,
+} from 'app/theme/typography';
 import { usePalette } from 'app/theme/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -21,6 +27,7 @@ export function AppText({
   color = 'text',
   centered = false,
   language,
+  maxFontSizeMultiplier = MAX_SCALED_FONT_SIZE / TEXT_SIZES[size].fontSize,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -31,6 +38,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={LANGUAGE_TAGS[textLanguage]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         TEXT_SIZES[size],
         {

@@ -10,7 +10,7 @@ export const listen: Translation<typeof zh> = {
   stop: '聴き取りを終了',
   retryAnalysis: 'もう一度識別する',
   import: '音声を開く',
-  tips: '聴き方のコツ',
+  tips: '聴くコツ',
   lastOutcome: '前回の結果',
   progress: '進行状況',
   status: {
