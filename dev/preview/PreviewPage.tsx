@@ -7,8 +7,7 @@ export function PreviewPage(): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
 
   function handleSampleSelect(): void {
-    const appDocument = frame.current?.contentDocument;
-    if (appDocument) void startListening(appDocument);
+    if (frame.current) void startListening(frame.current);
   }
 
   return (
