@@ -44,6 +44,7 @@ export const BUILD_STEPS: readonly BuildStep[] = [
     inputPaths: [
       ...SHARED_SOURCES,
       'model/assets/fonts',
+      'model/assets/catalogue/readCatalogue.ts',
       'model/package.json',
       'data/source-works.csv',
       CATALOGUE_PATH,

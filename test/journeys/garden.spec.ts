@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import type { CatalogueData } from 'app/domain/catalogue';
-import { CATALOGUE_PATH } from '../../model/assets/paths';
+import { readCatalogue } from '../../model/assets/catalogue/readCatalogue';
 import { getButton, getText, ja, openApp, openTab, readCards } from './support/app';
 import { auditScreen } from './support/audit';
 import { VIEWPORTS } from './support/browser';
@@ -9,7 +7,7 @@ import { VIEWPORTS } from './support/browser';
 test.use({ viewport: VIEWPORTS.small });
 
 test('a garden of two pages is browsed and rearranged on a small screen', async ({ page }) => {
-  const { species }: CatalogueData = JSON.parse(readFileSync(CATALOGUE_PATH, 'utf8'));
+  const { species } = await readCatalogue();
   const cards = species
     .filter(({ inJapan }) => inJapan)
     .slice(0, 33)

@@ -1,13 +1,12 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { create as parseFont } from 'fontkit';
 import { describe, expect, it } from 'vitest';
 import { getCommonName } from 'app/domain/species';
 import { RESOURCES } from 'app/locales/resources';
+import { readCatalogue } from '../catalogue/readCatalogue';
 import { buildFonts } from '../fonts/buildFonts';
-import { CATALOGUE_PATH } from '../paths';
 
-const { species, families } = JSON.parse(readFileSync(CATALOGUE_PATH, 'utf8'));
+const { species, families } = await readCatalogue();
 const fontFiles = [...(await buildFonts())].filter(([filePath]) => filePath.endsWith('.ttf'));
 const fonts = Object.fromEntries(
   fontFiles.map(([filePath, content]) => [path.basename(filePath, '.ttf'), parseFont(content)]),

@@ -2,14 +2,14 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 import type { FontFamily } from 'app/assets/types';
-import type { CatalogueData } from 'app/domain/catalogue';
-import { CATALOGUE_PATH, GENERATED_DIRECTORY, resolveRepositoryPath } from '../paths';
+import { readCatalogue } from '../catalogue/readCatalogue';
+import { GENERATED_DIRECTORY, resolveRepositoryPath } from '../paths';
 import type { OutputFiles } from '../runStep';
 import { FONT_SOURCES } from './fontSources';
 import { collectFontTexts } from './fontTexts';
 
 export async function buildFonts(): Promise<OutputFiles> {
-  const texts = collectFontTexts(JSON.parse(await readFile(CATALOGUE_PATH, 'utf8')) as CatalogueData);
+  const texts = collectFontTexts(await readCatalogue());
   const families = Object.keys(FONT_SOURCES) as FontFamily[];
   const outputFiles = new Map<string, string | Uint8Array>();
 

@@ -1,3 +1,4 @@
+import { clampValue } from 'app/components/drawing/plane';
 import { splitIntoChunks } from 'app/domain/chunks';
 import type { CollectionEntry, CollectionSection } from 'app/domain/collection';
 import { MAX_CONTENT_WIDTH, SPACING } from 'app/theme/metrics';
@@ -22,7 +23,7 @@ export function computeGridMetrics(
   const maxColumnCount = windowWidth < MAX_CONTENT_WIDTH ? PHONE_COLUMN_COUNT : TABLET_COLUMN_COUNT;
   const width = Math.min(windowWidth, MAX_CONTENT_WIDTH) - GRID_GAP;
   const fittingColumnCount = Math.floor(width / (MIN_TILE_SIZE * fontScale + GRID_GAP));
-  const columnCount = Math.min(maxColumnCount, Math.max(MIN_COLUMN_COUNT, fittingColumnCount));
+  const columnCount = clampValue(fittingColumnCount, MIN_COLUMN_COUNT, maxColumnCount);
   return { columnCount, tileSize: width / columnCount - GRID_GAP };
 }
 
