@@ -6,6 +6,7 @@ import { factorFilterBanks } from './passes/factorFilterBanks';
 import { foldBandReversals } from './passes/foldBandReversals';
 import { foldSpectrograms } from './passes/foldSpectrograms';
 import { foldStridesIntoChannels } from './passes/foldStridesIntoChannels';
+import { foldSymmetricFilters } from './passes/foldSymmetricFilters';
 import { mergeTransposes } from './passes/mergeTransposes';
 import { quantizeToInt8 } from './passes/quantizeToInt8';
 import { removeDynamicReshapes } from './passes/removeDynamicReshapes';
@@ -32,6 +33,7 @@ const FLOAT_PASSES = [
   foldBandReversals,
   convertToPolyphase,
   factorFilterBanks,
+  foldSymmetricFilters,
   mergeTransposes,
   approximatePowers,
   foldStridesIntoChannels,

@@ -6,6 +6,7 @@ import { convertToPolyphase } from '../passes/convertToPolyphase';
 import { factorFilterBanks } from '../passes/factorFilterBanks';
 import { foldBandReversals } from '../passes/foldBandReversals';
 import { foldSpectrograms } from '../passes/foldSpectrograms';
+import { foldSymmetricFilters } from '../passes/foldSymmetricFilters';
 import { mergeTransposes } from '../passes/mergeTransposes';
 import { simplifyNormalization } from '../passes/simplifyNormalization';
 import type { Operator } from '../tflite/schema';
@@ -133,6 +134,36 @@ describe('factorFilterBanks', () => {
     const original = createFilterBank(signal, generateWeights(kernelShape), 1);
 
     expect(factorFilterBanks(original)).toEqual(original);
+  });
+});
+
+describe('foldSymmetricFilters', () => {
+  const signal = createShapedInput([1, 1, 9, 5]);
+  const kernelShape = [3, 1, 4, 5];
+
+  /** Three filters of 20 coefficients, each symmetric about `mirrorIndex / 2`. */
+  function createSymmetricKernel(mirrorIndex: number) {
+    const values = [0.3, 0.5, 0.7].flatMap((frequency) =>
+      Array.from({ length: 20 }, (_, index) =>
+        index > 0 && index < mirrorIndex ? Math.cos(frequency * (index - mirrorIndex / 2)) : 0,
+      ),
+    );
+    return createFloats(values, kernelShape);
+  }
+
+  it.each([16, 17, 19])('halves filters that are symmetric about %i / 2', async (mirrorIndex) => {
+    const original = createFilterBank(signal, createSymmetricKernel(mirrorIndex), 1);
+
+    const graph = foldSymmetricFilters(original);
+
+    expect(graph).toMatchObject({ inputs: [{ inputs: [{}, { shape: [3, 10] }, {}] }, {}] });
+    expect(await measureRelativeError(graph, original)).toBeLessThan(1e-6);
+  });
+
+  it('keeps a bank that is not symmetric', () => {
+    const original = createFilterBank(signal, generateWeights(kernelShape), 1);
+
+    expect(foldSymmetricFilters(original)).toEqual(original);
   });
 });
 
