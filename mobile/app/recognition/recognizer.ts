@@ -45,8 +45,9 @@ export function createRecognizer(options: RecognizerOptions): Recognizer {
   const queue = createScoringQueue({
     loadClassifier,
     shouldScore: schedule.shouldScore,
-    onScored({ startSec, logits, spectrogramUri }) {
-      schedule.addScores(startSec, scores.addWindow(logits, startSec));
+    onScored({ window, logits, spectrogramUri }) {
+      const { startSec } = window;
+      schedule.addScores(window, scores.addWindow(logits, startSec));
       spectrogramUris.set(startSec, spectrogramUri);
       onProgress?.({ candidates: scores.getCandidates(), analyzedSec: startSec + WINDOW_DURATION_SEC });
     },

@@ -2,18 +2,22 @@ import { SAMPLE_RATE, WINDOW_SAMPLE_COUNT } from 'app/recognition/classifier';
 import { getSampleCount, sliceAudio, type PcmAudio } from 'app/recognition/pcmAudio';
 import { createActivityGate } from 'app/recognition/signal/activityGate';
 import { createHighPassFilter } from 'app/recognition/signal/highPass';
+import { applyLowPassFilter } from 'app/recognition/signal/lowPass';
 import { createMonoStream, type MonoStream } from 'app/recognition/signal/monoStream';
 import { createSpectrumAnalyzer, FRAMES_PER_SEC } from 'app/recognition/signal/spectrum';
 import { createRowRenderer, type SpectrogramRow } from 'app/recognition/spectrogram/rows';
 import { createSpectrogram } from 'app/recognition/spectrogram/spectrogram';
-import { MIN_HOP_SEC, type WindowPosition } from 'app/recognition/windowSchedule';
+import { MIN_HOP_SEC, type WindowInfo } from 'app/recognition/windowSchedule';
 
-const HIGH_PASS_CUTOFF_HZ = 150;
+/** Removes DC and infrasound only. With a cutoff of 150 Hz, the model lists the right bird less often. */
+const HIGH_PASS_CUTOFF_HZ = 40;
+/** Below almost every song, so the filter tilts the spectrum by 6 dB per octave and removes no band. */
+const LOW_PASS_CUTOFF_HZ = 500;
 const MAX_LOW_SAMPLE_RATE = 16_000;
 const HOP_SAMPLE_COUNT = MIN_HOP_SEC * SAMPLE_RATE;
 
 /** A window that passed the activity gate. */
-export interface AudioWindow extends WindowPosition {
+export interface AudioWindow extends WindowInfo {
   copySamples(): Float32Array;
   renderSpectrogram(): string;
 }
@@ -28,7 +32,10 @@ export interface Recording {
   getSpectrogramRows(): readonly SpectrogramRow[];
 }
 
-/** Calls `onWindow` every `MIN_HOP_SEC` of audio, and once more for the window that ends at the last sample. */
+/**
+ * Calls `onWindow` every `MIN_HOP_SEC` of audio, and once more for the window that ends at the last sample.
+ * Each noisy window but that one is followed by a low-passed copy.
+ */
 export function createRecording(maxDurationSec: number, onWindow: (window: AudioWindow) => void): Recording {
   const samples = new Float32Array(Math.round(maxDurationSec * SAMPLE_RATE));
   const maxFrameCount = Math.ceil(maxDurationSec * FRAMES_PER_SEC);
@@ -51,21 +58,31 @@ export function createRecording(maxDurationSec: number, onWindow: (window: Audio
     return hadEarlierSignal || (stream?.hasSignal() ?? false);
   }
 
+  function copyWindow(startIndex: number, isLowPassed: boolean): Float32Array {
+    const copy = new Float32Array(WINDOW_SAMPLE_COUNT);
+    copy.set(samples.subarray(startIndex, startIndex + WINDOW_SAMPLE_COUNT));
+    if (isLowPassed) applyLowPassFilter(copy, LOW_PASS_CUTOFF_HZ);
+    return copy;
+  }
+
   function emitWindow(startIndex: number, isLast: boolean): void {
     const frameIndex = Math.round((startIndex / SAMPLE_RATE) * FRAMES_PER_SEC);
-    const activity = gate.locateActivity(frameIndex, isLast);
+    const { activity, isNoisy } = gate.analyzeWindow(frameIndex, isLast);
     if (activity === 'none' || !hasSignal()) return;
-    onWindow({
+
+    let spectrogramUri: string | undefined;
+    const window = {
       startSec: startIndex / SAMPLE_RATE,
       isLast,
+      isNoisy,
       hasCentralActivity: activity === 'central',
-      copySamples() {
-        const copy = new Float32Array(WINDOW_SAMPLE_COUNT);
-        copy.set(samples.subarray(startIndex, startIndex + WINDOW_SAMPLE_COUNT));
-        return copy;
-      },
-      renderSpectrogram: () => spectrogram.renderWindow(frameIndex),
-    });
+      renderSpectrogram: () => (spectrogramUri ??= spectrogram.renderWindow(frameIndex)),
+    };
+    onWindow({ ...window, isLowPassed: false, copySamples: () => copyWindow(startIndex, false) });
+    // A copy of the last window would delay the result by one more inference.
+    if (isNoisy && !isLast) {
+      onWindow({ ...window, isLowPassed: true, copySamples: () => copyWindow(startIndex, true) });
+    }
   }
 
   function appendSamples(block: Float32Array): void {

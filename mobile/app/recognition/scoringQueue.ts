@@ -3,7 +3,7 @@ import { ClassifierError } from 'app/recognition/errors';
 import type { AudioWindow } from 'app/recognition/recording';
 
 interface ScoredWindow {
-  readonly startSec: number;
+  readonly window: AudioWindow;
   /** Valid during the `onScored` call only: an interpreter reuses its output buffer. */
   readonly logits: Float32Array;
   readonly spectrogramUri: string;
@@ -21,7 +21,7 @@ interface ScoringQueueOptions {
   readonly loadClassifier: () => Promise<Classifier>;
   /** Called once every earlier window is scored, so the choice does not depend on the model's speed. */
   readonly shouldScore: (window: AudioWindow) => boolean;
-  readonly onScored: (window: ScoredWindow) => void;
+  readonly onScored: (scoredWindow: ScoredWindow) => void;
 }
 
 export function createScoringQueue({
@@ -42,7 +42,7 @@ export function createScoringQueue({
     const inference = loadedClassifier.classifyWindow(window.copySamples());
     const spectrogramUri = window.renderSpectrogram();
     const logits = await inference;
-    if (windows.shift() === window) onScored({ startSec: window.startSec, logits, spectrogramUri });
+    if (windows.shift() === window) onScored({ window, logits, spectrogramUri });
   }
 
   async function scoreWindows(): Promise<void> {

@@ -33,6 +33,16 @@ test('stops noise from a microphone that starts with zeros', () => {
   expect(collectWindows(wrapMono(createNoise(4, 0.01).fill(0, 0, 0.3 * SAMPLE_RATE)))).toEqual([]);
 });
 
+test('stops a gust that raises every band of loud noise', () => {
+  const gust = createNoise(3, 0.1).map((sample, index) => (index < 0.4 * SAMPLE_RATE ? 2 * sample : sample));
+  expect(collectWindows(wrapMono(gust))).toEqual([]);
+});
+
+test('passes broadband drumming that is louder than the noise', () => {
+  const drumming = createNoise(1, 0.2, 2).map((sample, index) => (index % 2400 < 480 ? sample : 0));
+  expect(collectWindowsInNoise(drumming)).not.toEqual([]);
+});
+
 test('passes a call whose peak is below the peaks of the noise', () => {
   expect(collectWindowsInNoise(scaleSignal(createChirps(0.5), 0.06))).not.toEqual([]);
 });
@@ -78,3 +88,11 @@ test.each([0, 4.5])(
     expect(windows.filter(({ hasCentralActivity }) => hasCentralActivity)).toHaveLength(1);
   },
 );
+
+test.each([
+  [0.3, true],
+  [0.01, false],
+])('with calls over noise at an RMS of %d, isNoisy is %s', (rms, isNoisy) => {
+  const [window] = collectWindows(wrapMono(addSignals(createNoise(3, rms), createChirps(3))));
+  expect(window.isNoisy).toBe(isNoisy);
+});

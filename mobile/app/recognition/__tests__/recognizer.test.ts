@@ -1,5 +1,6 @@
 import { BULBUL, HUMAN_VOICE_CLASS_INDEX, KINGFISHER } from 'app/__tests__/support/fixtureAssets';
 import {
+  addSignals,
   computeRms,
   createChirps,
   createNoise,
@@ -62,6 +63,40 @@ describe('windows', () => {
     recognizer.appendAudio(wrapMono(createNoise(5, 0.01)));
     expect(await recognizer.finish()).toMatchObject({ candidates: [], hasSignal: true });
     expect(classifyWindow).not.toHaveBeenCalled();
+  });
+});
+
+describe('a doubtful bird in loud noise', () => {
+  const noisySong = wrapMono(addSignals(createNoise(3.5, 0.3), createChirps(3.5)));
+
+  function createDoubtfulRecognizer() {
+    return createTestRecognizer({ maxDurationSec: 3.5 }, createFakeClassifier({ [BULBUL.classIndex]: 0.05 }));
+  }
+
+  test('is scored again with less hiss', async () => {
+    const { recognizer, classifyWindow } = createDoubtfulRecognizer();
+    recognizer.appendAudio(noisySong);
+    await recognizer.finish();
+    const [[firstSamples], [secondSamples]] = classifyWindow.mock.calls;
+    expect(computeRms(secondSamples)).toBeLessThan(computeRms(firstSamples) / 2);
+  });
+
+  test('is listed with the score of the low-passed copy when that is higher', async () => {
+    const { recognizer, classifyWindow } = createDoubtfulRecognizer();
+    classifyWindow
+      .mockResolvedValueOnce(createLogits({ [BULBUL.classIndex]: 0.05 }))
+      .mockResolvedValueOnce(createLogits({ [BULBUL.classIndex]: 0.2 }));
+    recognizer.appendAudio(noisySong);
+    expect((await recognizer.finish()).candidates).toEqual([
+      { speciesId: BULBUL.id, score: expect.closeTo(0.2), windowStartSec: 0 },
+    ]);
+  });
+
+  test('is scored twice in the first window and once in the last', async () => {
+    const { recognizer, classifyWindow } = createDoubtfulRecognizer();
+    recognizer.appendAudio(noisySong);
+    await recognizer.finish();
+    expect(classifyWindow).toHaveBeenCalledTimes(3);
   });
 });
 

@@ -37,13 +37,13 @@ export function recognizeBuffers(...buffers: PcmAudio[]) {
   return recognizer.finish();
 }
 
-/** Returns the windows of `buffers` that pass the activity gate. */
+/** Returns the windows of `buffers` that pass the activity gate, without their low-passed copies. */
 export function collectWindows(...buffers: PcmAudio[]) {
   const windows: AudioWindow[] = [];
   const recording = createRecording(12, (window) => windows.push(window));
   buffers.forEach(recording.appendAudio);
   recording.endInput();
-  return windows;
+  return windows.filter(({ isLowPassed }) => !isLowPassed);
 }
 
 export function createDeferred<Value>() {

@@ -7,12 +7,18 @@ const SETTLING_FRAME_COUNT = 4;
 const MARGIN_FRAME_COUNT = FRAMES_PER_SEC / 2;
 
 /** `marginal` means only within half a second of an end of the window that another window overlaps. */
-export type Activity = 'none' | 'marginal' | 'central';
+type Activity = 'none' | 'marginal' | 'central';
+
+interface WindowAnalysis {
+  readonly activity: Activity;
+  /** True when stationary noise holds most of the window's power. */
+  readonly isNoisy: boolean;
+}
 
 /** Tells windows that hold a sound from windows of stationary noise, in which the model names birds too. */
 export interface ActivityGate {
   appendFrame(powers: Float32Array): void;
-  locateActivity(startFrameIndex: number, isLastWindow: boolean): Activity;
+  analyzeWindow(startFrameIndex: number, isLastWindow: boolean): WindowAnalysis;
 }
 
 export function createActivityGate(maxFrameCount: number): ActivityGate {
@@ -27,7 +33,7 @@ export function createActivityGate(maxFrameCount: number): ActivityGate {
       frameCount++;
     },
 
-    locateActivity(startFrameIndex, isLastWindow) {
+    analyzeWindow(startFrameIndex, isLastWindow) {
       const endFrameIndex = startFrameIndex + FRAMES_PER_WINDOW;
       const range = {
         startIndex: Math.max(startFrameIndex, SETTLING_FRAME_COUNT),
@@ -36,10 +42,10 @@ export function createActivityGate(maxFrameCount: number): ActivityGate {
       const centralStart = startFrameIndex === 0 ? 0 : startFrameIndex + MARGIN_FRAME_COUNT;
       const centralEnd = isLastWindow ? endFrameIndex : endFrameIndex - MARGIN_FRAME_COUNT;
 
-      const eventFrames = eventDetector.findEventFrames(range);
+      const { eventFrames, isNoisy } = eventDetector.analyzeRange(range);
       const hasCentralEvent = eventFrames.some((index) => index >= centralStart && index < centralEnd);
-      if (hasCentralEvent || trillDetector.hasTrill(range)) return 'central';
-      return eventFrames.length > 0 ? 'marginal' : 'none';
+      if (hasCentralEvent || trillDetector.hasTrill(range)) return { activity: 'central', isNoisy };
+      return { activity: eventFrames.length > 0 ? 'marginal' : 'none', isNoisy };
     },
   };
 }

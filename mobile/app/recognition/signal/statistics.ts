@@ -2,3 +2,9 @@
 export function computeQuantile(values: Float32Array, quantile: number): number {
   return values.slice().sort()[Math.floor(values.length * quantile)] ?? 0;
 }
+
+export function computeMean(values: Float32Array): number {
+  let sum = 0;
+  for (let index = 0, length = values.length; index < length; index++) sum += values[index];
+  return sum / values.length;
+}

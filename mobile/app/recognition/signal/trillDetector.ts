@@ -1,4 +1,5 @@
 import { BIN_COUNT, QUANTIZATION_NOISE_POWER, type FrameRange } from 'app/recognition/signal/spectrum';
+import { computeMean } from 'app/recognition/signal/statistics';
 
 /** A band is 375 Hz wide, so the harmonics of mains hum form no peaks. */
 const BINS_PER_BAND = 8;
@@ -23,12 +24,6 @@ const MIN_AUTOCORRELATION = 0.38;
 export interface TrillDetector {
   appendFrame(powers: Float32Array): void;
   hasTrill(range: FrameRange): boolean;
-}
-
-function computeMean(values: Float32Array): number {
-  let sum = 0;
-  for (let index = 0, length = values.length; index < length; index++) sum += values[index];
-  return sum / values.length;
 }
 
 function isSpectralPeak(meanPowers: readonly number[], bandIndex: number): boolean {

@@ -1,5 +1,5 @@
-import { computeQuantile } from 'app/recognition/signal/quantile';
 import { BIN_WIDTH_HZ, FRAMES_PER_WINDOW } from 'app/recognition/signal/spectrum';
+import { computeQuantile } from 'app/recognition/signal/statistics';
 import { encodeBitmap, MAX_INTENSITY } from 'app/recognition/spectrogram/bitmap';
 
 export const BAND_COUNT = 80;
