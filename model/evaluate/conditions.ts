@@ -26,6 +26,8 @@ const RMS_LEVELS = [0.2, 0.02, 0.002, 0.0002];
 export interface Trial {
   /** The bird to be found, or null when any candidate is wrong. */
   readonly scientificName: string | null;
+  /** True for the clips at odd indexes, on which no threshold is tuned. */
+  readonly isHeldOut: boolean;
   readonly createSamples: () => Promise<Float32Array>;
 }
 
@@ -41,11 +43,27 @@ function createClipCondition(
   clips: readonly LabelledClip[],
   transform: ClipTransform,
 ): Condition {
-  const trials = clips.map(({ file, filePath, scientificName }) => ({
+  const trials = clips.map(({ file, filePath, scientificName }, clipIndex) => ({
     scientificName,
+    isHeldOut: clipIndex % 2 === 1,
     createSamples: async () => transform(await readModelInput(filePath), createRandom(`${name}/${file}`)),
   }));
   return { name, trials };
+}
+
+/** Pairs every bird with every noise clip: the noises differ so much that a random pairing is imprecise. */
+function createAmbientCondition(
+  name: string,
+  birds: readonly LabelledClip[],
+  noises: readonly LabelledClip[],
+): Condition {
+  const conditions = noises.map(({ filePath }) =>
+    createClipCondition(name, birds, async (samples) => {
+      const noise = loopSamples(await readModelInput(filePath), samples.length);
+      return mixIntoBackground(samples, noise, LOUD_NOISE_DB);
+    }),
+  );
+  return { name, trials: conditions.flatMap(({ trials }) => trials) };
 }
 
 function createSyntheticCondition(
@@ -55,6 +73,7 @@ function createSyntheticCondition(
 ): Condition {
   const trials = Array.from({ length: trialCount }, (_, trialIndex) => ({
     scientificName: null,
+    isHeldOut: trialIndex % 2 === 1,
     createSamples: () => Promise.resolve(generateSamples(trialIndex, createRandom(`${name}/${trialIndex}`))),
   }));
   return { name, trials };
@@ -95,15 +114,10 @@ export function createConditions(clips: readonly LabelledClip[]): Condition[] {
   const nonBirds = clips.filter(({ file }) => file.startsWith('no-bird/'));
   const ambientClips = nonBirds.filter(({ category }) => AMBIENT_CATEGORIES.includes(category ?? ''));
 
-  async function addLoudAmbientNoise(samples: Float32Array, random: Random): Promise<Float32Array> {
-    const noise = await readModelInput(ambientClips[Math.floor(random() * ambientClips.length)].filePath);
-    return mixIntoBackground(samples, loopSamples(noise, samples.length), LOUD_NOISE_DB);
-  }
-
   return [
     createClipCondition('clean', birds, (samples) => samples),
     createClipCondition('pink-noise', birds, addLoudPinkNoise),
-    createClipCondition('ambient-noise', ambientClips.length > 0 ? birds : [], addLoudAmbientNoise),
+    createAmbientCondition('ambient-noise', birds, ambientClips),
     createClipCondition('short-calls', calls, embedInQuietPinkNoise),
     createClipCondition('no-bird', nonBirds, (samples) => samples),
     createSyntheticCondition('gaussian-noise', GAUSSIAN_CLIP_COUNT, generateGaussianTrial),

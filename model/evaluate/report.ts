@@ -1,6 +1,7 @@
 /** Scientific names of one trial: its label, and each pipeline's candidates, best first. */
 export interface TrialOutcome {
   readonly expected: string | null;
+  readonly isHeldOut: boolean;
   readonly stock: readonly string[];
   readonly app: readonly string[];
 }
@@ -35,10 +36,10 @@ const NON_BIRD_MEASURES: readonly Measure[] = [
   { name: 'clips with a candidate', isAveraged: false, scoreTrial: (names) => Number(names.length > 0) },
 ];
 
-const COLUMN_WIDTHS = [22, 24, 16, 16, 0];
+const COLUMN_WIDTHS = [24, 24, 16, 16, 0];
 
 export const REPORT_HEADER = [
-  'Condition (clips)',
+  'Condition (trials)',
   'Measure: stock → app',
   'All',
   'Tuning half',
@@ -58,10 +59,13 @@ function comparePipelines(measure: Measure, outcomes: readonly TrialOutcome[]): 
   return `${computeMeasure(measure, outcomes, 'stock')} → ${computeMeasure(measure, outcomes, 'app')}`;
 }
 
-/** Returns one row per measure. Trials at even indexes are the tuning half, and the others are held out. */
+/** Returns one row per measure. */
 export function summarizeCondition(name: string, outcomes: readonly TrialOutcome[]): string[][] {
   const hasBirds = outcomes.some((outcome) => outcome.expected !== null);
-  const halves = [0, 1].map((parity) => outcomes.filter((_, index) => index % 2 === parity));
+  const halves = [
+    outcomes.filter(({ isHeldOut }) => !isHeldOut),
+    outcomes.filter(({ isHeldOut }) => isHeldOut),
+  ];
   return (hasBirds ? BIRD_MEASURES : NON_BIRD_MEASURES).map((measure) => [
     `${name} (${outcomes.length})`,
     measure.name,

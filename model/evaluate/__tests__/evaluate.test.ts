@@ -49,10 +49,36 @@ test('adds pink noise 10 dB louder than the clip', async () => {
   expect(20 * Math.log10(computeRms(noise) / computeRms(clean))).toBeCloseTo(10);
 });
 
-test('reports all trials, then the even ones, then the odd ones', () => {
+test('pairs every bird with every ambient clip, and keeps each bird in one half', () => {
+  const birds = ['A', 'B', 'C'].map((scientificName) => ({
+    file: 'birds/',
+    filePath: '',
+    scientificName,
+    category: null,
+  }));
+  const noises = ['wind', 'rain', 'dog'].map((category) => ({
+    file: 'no-bird/',
+    filePath: '',
+    scientificName: null,
+    category,
+  }));
+
+  const { trials } = createConditions([...birds, ...noises]).find(({ name }) => name === 'ambient-noise')!;
+
+  expect(trials.map(({ scientificName, isHeldOut }) => `${scientificName} ${isHeldOut}`)).toEqual([
+    'A false',
+    'B true',
+    'C false',
+    'A false',
+    'B true',
+    'C false',
+  ]);
+});
+
+test('reports all trials, then the tuning half, then the held-out half', () => {
   const outcomes = [
-    { expected: 'A', stock: ['B'], app: ['A', 'B', 'C'] },
-    { expected: 'A', stock: [], app: ['B', 'A'] },
+    { expected: 'A', isHeldOut: false, stock: ['B'], app: ['A', 'B', 'C'] },
+    { expected: 'A', isHeldOut: true, stock: [], app: ['B', 'A'] },
   ];
   expect(summarizeCondition('clean', outcomes)).toEqual([
     ['clean (2)', 'right bird first', '0 → 1', '0 → 1', '0 → 0'],
