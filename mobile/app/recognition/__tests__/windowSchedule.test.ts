@@ -10,6 +10,7 @@ function createScheduleAfter(birdScore: number, otherSoundScore = 0, isNoisy = f
 }
 
 test.each([
+  { heard: 'nothing like a bird', birdScore: 0.01, otherSoundScore: 0, expected: [1, 2, 3] },
   { heard: 'a doubtful bird', birdScore: 0.08, otherSoundScore: 0, expected: [1, 2, 3] },
   { heard: 'a probable bird', birdScore: 0.6, otherSoundScore: 0.3, expected: [1, 2, 3] },
   { heard: 'a confident bird', birdScore: 0.95, otherSoundScore: 0, expected: [3] },
